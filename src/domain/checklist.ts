@@ -1,0 +1,53 @@
+import type { ChecklistItem, Inspection, Photo } from './inspection';
+import { compareStrings, isLiveRecord } from './record';
+
+export interface ChecklistSection {
+  title: string;
+  items: ChecklistItem[];
+}
+
+export function isCustomItem(item: ChecklistItem): boolean {
+  return item.addedAt !== null;
+}
+
+/** The items that count and print: the current template's in its order, then the custom ones. */
+export function listApplicableItems({ details, items }: Inspection): ChecklistItem[] {
+  const liveItems = items.filter(isLiveRecord);
+  const itemsByKey = new Map(liveItems.map((item) => [item.templateKey, item]));
+  const customItems = liveItems
+    .filter(isCustomItem)
+    .sort((left, right) => compareStrings(left.addedAt + left.id, right.addedAt + right.id));
+  return [...details.templateKeys.flatMap((key) => itemsByKey.get(key) ?? []), ...customItems];
+}
+
+export function listSections(inspection: Inspection): ChecklistSection[] {
+  const itemsByTitle = new Map<string, ChecklistItem[]>();
+  for (const item of listApplicableItems(inspection)) {
+    itemsByTitle.set(item.section, [...(itemsByTitle.get(item.section) ?? []), item]);
+  }
+  return Array.from(itemsByTitle, ([title, items]) => ({ title, items }));
+}
+
+export function listItemPhotos({ photos }: Pick<Inspection, 'photos'>, itemId: string): Photo[] {
+  return photos
+    .filter((photo) => photo.itemId === itemId && isLiveRecord(photo))
+    .sort((left, right) => compareStrings(left.takenAt + left.id, right.takenAt + right.id));
+}
+
+function hasAnswer(inspection: Inspection, item: ChecklistItem): boolean {
+  return (
+    item.status !== 'unanswered' ||
+    item.note.trim() !== '' ||
+    item.value !== null ||
+    listItemPhotos(inspection, item.id).length > 0
+  );
+}
+
+/** Answered items of another system type. They neither count nor print. */
+export function listOrphanedItems(inspection: Inspection): ChecklistItem[] {
+  const templateKeys = new Set(inspection.details.templateKeys);
+  return inspection.items.filter(
+    (item) =>
+      !isCustomItem(item) && !templateKeys.has(item.templateKey) && hasAnswer(inspection, item),
+  );
+}

@@ -1,0 +1,22 @@
+import { sha256 } from '@noble/hashes/sha2';
+import { bytesToHex } from '@noble/hashes/utils';
+
+import { compareStrings } from './record';
+
+const HASH_LENGTH = 32;
+
+function sortObjectKeys(_key: string, value: unknown): unknown {
+  if (value === null || typeof value !== 'object' || Array.isArray(value)) return value;
+  return Object.fromEntries(
+    Object.entries(value).sort(([left], [right]) => compareStrings(left, right)),
+  );
+}
+
+/** JSON with sorted keys: equal values give equal text on every device. */
+export function serializeCanonically(value: unknown): string {
+  return JSON.stringify(value, sortObjectKeys);
+}
+
+export function computeHash(value: unknown): string {
+  return bytesToHex(sha256(serializeCanonically(value))).slice(0, HASH_LENGTH);
+}
