@@ -15,7 +15,6 @@ export interface NumberRules {
 
 const DECIMAL_PATTERN = /^(?=.*\d)(\d*)(?:[.,](\d*))?$/;
 const THOUSANDS_PATTERN = /^[1-9]\d{0,2}(?:[,\s]\d{3})+(?:\.\d*)?$/;
-const MINUS_SIGN_PATTERN = /^[-−–]/;
 
 const numberFormat = new Intl.NumberFormat('en-US', { maximumFractionDigits: 6 });
 
@@ -24,11 +23,15 @@ export function formatNumber(value: number): string {
   return numberFormat.format(value);
 }
 
+export function isNegativeInput(text: string): boolean {
+  return /^\s*[-−–]/.test(text);
+}
+
 /** Parses a non-negative number typed with a decimal dot or a decimal comma. */
 export function parseNumberInput(text: string, rules: NumberRules): ParsedNumber {
   const trimmedText = text.trim();
   if (trimmedText === '') return { error: 'Enter a number.' };
-  if (MINUS_SIGN_PATTERN.test(trimmedText)) return { error: 'This cannot be negative.' };
+  if (isNegativeInput(text)) return { error: 'This cannot be negative.' };
 
   const hasThousands = THOUSANDS_PATTERN.test(trimmedText);
   if (hasThousands && !rules.allowsThousands) {

@@ -1,5 +1,6 @@
 import {
   checkNumberRange,
+  isNegativeInput,
   parseNumberInput,
   type NumberRules,
   type ParsedNumber,
@@ -22,7 +23,7 @@ export function parseMinutesInput(text: string): ParsedNumber {
 }
 
 export function parseInchesInput(text: string): ParsedNumber {
-  if (!containsFraction(text)) return parseNumberInput(text, INCHES_RULES);
+  if (!containsFraction(text) || isNegativeInput(text)) return parseNumberInput(text, INCHES_RULES);
   const parsed = parseTapeFraction(text);
   return parsed.error === undefined ? checkNumberRange(parsed.value, INCHES_RULES) : parsed;
 }
