@@ -1,5 +1,6 @@
 import type { CodePack } from './codePack';
 import { formatNumber } from './numberInput';
+import { formatCount } from './text';
 
 export interface TankSizeInput {
   bedrooms?: number | null;
@@ -20,10 +21,6 @@ export interface TankSize {
   /** The largest of `terms`. */
   governingTerm: SizingTerm;
   terms: SizingTerm[];
-}
-
-function formatCount(count: number, noun: string): string {
-  return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 /** Removes binary floating-point error, which could otherwise skip a catalogue size. */
