@@ -1,0 +1,27 @@
+import { randomUUID } from 'node:crypto';
+import path from 'node:path';
+import { fileURLToPath, pathToFileURL } from 'node:url';
+
+import sharp from 'sharp';
+
+import type { ImageProcessor, ResizeOptions } from '@/services/images/imageProcessor';
+
+function createPipeline(uri: string, { maxEdge, quality, format }: ResizeOptions) {
+  const resized = sharp(fileURLToPath(uri))
+    .autoOrient()
+    .resize(maxEdge, maxEdge, { fit: 'inside', withoutEnlargement: true });
+  return format === 'png' ? resized.png() : resized.jpeg({ quality: Math.round(quality * 100) });
+}
+
+export function createSharpImageProcessor(temporaryDirectory: string): ImageProcessor {
+  return {
+    async resizeImage(uri, options) {
+      const outputPath = path.join(temporaryDirectory, `${randomUUID()}.${options.format}`);
+      const { width, height } = await createPipeline(uri, options).toFile(outputPath);
+      return { uri: pathToFileURL(outputPath).href, width, height };
+    },
+    async encodeImage(uri, options) {
+      return (await createPipeline(uri, options).toBuffer()).toString('base64');
+    },
+  };
+}
