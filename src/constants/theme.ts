@@ -15,6 +15,25 @@ export const brandColors = {
   photoBackdrop: '#000000',
 };
 
+/** Diagrams are drawn on white in both themes, as they print. */
+export const diagramColors = {
+  paper: WHITE,
+  grid: '#e8ebf2',
+  ink: NAVY,
+  mutedInk: '#4b5563',
+  dimension: '#9a4508',
+  selection: ORANGE,
+  building: '#e3e8f5',
+  concrete: '#cbd0da',
+  soil: '#f3ece0',
+  grass: '#4d8b4a',
+  field: '#e6f4e4',
+  water: '#d3e9f7',
+  waterLine: '#1d6fa5',
+  scum: '#d9b36c',
+  sludge: '#6b4a2f',
+};
+
 const lightColors = {
   primary: ORANGE,
   onPrimary: '#0b1736',
