@@ -1,0 +1,124 @@
+import { getReportDirectory } from '@/domain/filePaths';
+import type { Inspection } from '@/domain/inspection';
+import { computeReportHash } from '@/domain/inspectionStatus';
+import type { Profile } from '@/domain/profile';
+import { createReportFileName } from '@/report/fileName';
+import { renderReport } from '@/report/renderReport';
+import type { ReportImages, ReportInput } from '@/report/reportInput';
+import type { FileStore } from '@/services/files/fileStore';
+import type { Services } from '@/services/services';
+
+import { rejectOnAbort, throwIfAborted } from './abort';
+import { encodePrintImage, listPrintImages } from './printImages';
+
+type ReportServices = Pick<Services, 'files' | 'images' | 'printer'>;
+
+export interface GenerateReportOptions {
+  signal: AbortSignal;
+  /** `fraction` rises from 0 to 1. */
+  onProgress(fraction: number): void;
+}
+
+export interface GeneratedReport {
+  /** The document that was printed, which is also the preview. */
+  html: string;
+  pdfPath: string;
+  fileName: string;
+  byteCount: number;
+  pageCount: number;
+  contentHash: string;
+}
+
+/** Each encoding holds a decoded photo of about 8 MB in native memory. */
+const MAX_CONCURRENT_ENCODINGS = 4;
+const PROGRESS_BEFORE_PRINTING = 0.8;
+
+/** Lists the printed photos, signatures and logo whose file is not on this device. */
+export async function listMissingImagePaths(
+  files: FileStore,
+  inspection: Inspection,
+  profile: Profile,
+): Promise<string[]> {
+  const paths = listPrintImages(inspection, profile).map((image) => image.path);
+  const sizes = await Promise.all(paths.map((path) => files.getFileSize(path)));
+  return paths.filter((_path, index) => sizes[index] === null);
+}
+
+async function encodeImages(
+  { files, images }: ReportServices,
+  { inspection, profile }: ReportInput,
+  { signal, onProgress }: GenerateReportOptions,
+): Promise<ReportImages> {
+  const missingPaths = await listMissingImagePaths(files, inspection, profile);
+  const queue = listPrintImages(inspection, profile).filter(
+    (image) => !missingPaths.includes(image.path),
+  );
+  const imageCount = queue.length;
+  const dataUris = new Map<string, string>();
+
+  async function drainQueue(): Promise<void> {
+    for (let image = queue.shift(); image; image = queue.shift()) {
+      dataUris.set(image.path, await encodePrintImage(images, files.getUri(image.path), image));
+      throwIfAborted(signal);
+      onProgress((dataUris.size / imageCount) * PROGRESS_BEFORE_PRINTING);
+    }
+  }
+
+  try {
+    await Promise.all(Array.from({ length: MAX_CONCURRENT_ENCODINGS }, drainQueue));
+  } finally {
+    // After one worker fails, this stops the others.
+    queue.length = 0;
+  }
+  return dataUris;
+}
+
+function getParentDirectory(path: string): string {
+  return path.slice(0, path.lastIndexOf('/'));
+}
+
+async function deleteOtherPdfs(files: FileStore, inspectionId: string, pdfPath: string) {
+  const paths = await files.listFiles(getReportDirectory(inspectionId));
+  for (const path of paths.filter((otherPath) => otherPath !== pdfPath)) {
+    await files.deleteDirectory(getParentDirectory(path));
+  }
+}
+
+async function printReport(
+  services: ReportServices,
+  input: ReportInput,
+  options: GenerateReportOptions,
+): Promise<GeneratedReport> {
+  const { files, printer } = services;
+  const { inspection } = input;
+  const { signal, onProgress } = options;
+
+  throwIfAborted(signal);
+  const { html, pageCount } = renderReport(input, await encodeImages(services, input, options));
+  throwIfAborted(signal);
+  onProgress(PROGRESS_BEFORE_PRINTING);
+  const temporaryUri = await printer.printToPdf(html);
+
+  // Overwriting a file is not atomic, so each PDF gets a directory of its own.
+  const fileName = createReportFileName(inspection.details);
+  const pdfPath = `${getReportDirectory(inspection.id)}/${Date.now()}/${fileName}`;
+  await files.importFile(temporaryUri, pdfPath);
+  const byteCount = await files.getFileSize(pdfPath);
+  if (signal.aborted || !byteCount) await files.deleteDirectory(getParentDirectory(pdfPath));
+  throwIfAborted(signal);
+  if (!byteCount) throw new Error(`The printer produced an empty file for ${pdfPath}`);
+
+  await deleteOtherPdfs(files, inspection.id, pdfPath);
+  onProgress(1);
+  const contentHash = computeReportHash(inspection);
+  return { html, pdfPath, fileName, byteCount, pageCount, contentHash };
+}
+
+/** Replaces the inspection's PDF. On failure or abort it rejects and the previous PDF remains. */
+export function generateReport(
+  services: ReportServices,
+  input: ReportInput,
+  options: GenerateReportOptions,
+): Promise<GeneratedReport> {
+  return rejectOnAbort(printReport(services, input, options), options.signal);
+}
