@@ -24,6 +24,7 @@ export const diagramColors = {
   dimension: '#9a4508',
   selection: ORANGE,
   building: '#e3e8f5',
+  roofShade: '#bcc6e2',
   concrete: '#cbd0da',
   soil: '#f3ece0',
   grass: '#4d8b4a',

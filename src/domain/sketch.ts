@@ -16,17 +16,17 @@ export const SKETCH_SYMBOL_NAMES: Record<SketchSymbol, string> = {
 /** A typical lot, so that one tap on each symbol already gives a plausible sketch. */
 const DEFAULT_CENTERS: Record<SketchSymbol, Point> = {
   house: [0.45, 0.17],
-  tank: [0.45, 0.45],
-  distributionBox: [0.45, 0.62],
-  field: [0.5, 0.82],
+  tank: [0.45, 0.43],
+  distributionBox: [0.45, 0.59],
+  field: [0.5, 0.77],
   well: [0.82, 0.2],
   propertyLine: [0.06, 0.5],
 };
 const PROPERTY_LINE_CENTERS: Point[] = [
   DEFAULT_CENTERS.propertyLine,
   [0.94, 0.5],
-  [0.5, 0.95],
-  [0.5, 0.05],
+  [0.5, 0.93],
+  [0.5, 0.04],
 ];
 const REPEATED_SYMBOL_OFFSET = 0.16;
 

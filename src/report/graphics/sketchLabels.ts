@@ -17,7 +17,7 @@ export const LABEL_STYLE = { fontSize: 13, weight: 600 } as const;
 
 const LABEL_HEIGHT = 18;
 const LABEL_PADDING = 4;
-const LABEL_GAP = 2;
+const LABEL_GAP = 3;
 const MAX_TEXT_WIDTH = SKETCH_WIDTH - 30;
 const LINE_FRACTIONS = [0.5, 0.35, 0.65, 0.2, 0.8];
 const LINE_SAMPLE_SIZE = 10;

@@ -15,7 +15,7 @@ export type Box = Vector & Size;
 type SymbolElement = Extract<SketchElement, { kind: 'symbol' }>;
 
 /** Reserved for the "Not to scale" note. */
-export const SCALE_NOTE_BOX: Box = { x: 313, y: 386, width: 84, height: 18 };
+export const SCALE_NOTE_BOX: Box = { x: 312, y: 389, width: 88, height: 18 };
 
 export function clampBox(box: Box): Box {
   const clampCenter = (center: number, extent: number, limit: number) =>

@@ -94,7 +94,7 @@ function renderSelection(element: SketchElement): string {
   const style = { stroke: colors.selection, 'stroke-width': 2.5 };
   if (element.kind === 'symbol') {
     const box = getSymbolBox(element);
-    const outline = { ...box, width: box.width + 9, height: box.height + 9 };
+    const outline = { ...box, width: box.width + 8, height: box.height + 8 };
     return renderBox(outline, { rx: 7, fill: colors.selection, 'fill-opacity': 0.12, ...style });
   }
 
@@ -116,8 +116,8 @@ export function renderSketchSvg(
     renderGraphPaper(),
     ...elements.filter((element) => element.kind === 'symbol').map(renderSymbol),
     ...elements.filter((element) => element.kind === 'line').map(renderLine),
-    selectedElement ? renderSelection(selectedElement) : '',
     ...layOutLabels(elements).map(renderLabel),
     renderCaption(SCALE_NOTE_BOX, 'Not to scale', colors.mutedInk),
+    selectedElement ? renderSelection(selectedElement) : '',
   );
 }

@@ -50,6 +50,9 @@ export const SYMBOL_DRAWINGS: Record<SketchSymbol, SymbolDrawing> = {
     height: 54,
     shapes: [
       renderCenteredBox(84, 54, colors.building),
+      renderElement('path', { d: 'M-42 27L-19 0H19L42 27Z', fill: colors.roofShade }),
+      renderDetail('M-42 27H42', colors.ink, OUTLINE),
+      renderElement('rect', { x: 6, y: -19, width: 10, height: 9, fill: colors.ink }),
       renderDetail('M-42 -27L-19 0L-42 27M42 -27L19 0L42 27M-19 0H19', colors.ink),
     ],
   },

@@ -17,7 +17,8 @@ const WALL = 7;
 const GROUND_Y = 14;
 const LABEL_X = 268;
 const FONT_SIZE = 13;
-const LABEL_SPACING = 22;
+const FIRST_LABEL_Y = 84;
+const LABEL_SPACING = 43;
 
 interface Layer {
   name: string;
@@ -55,8 +56,8 @@ function renderStructure(): string {
     renderBox(left - 3, GROUND_Y - 4, left + 31, GROUND_Y, colors.ink);
 
   return [
-    renderBox(0, GROUND_Y, RIGHT_X + 26, FLOOR_Y + WALL + 5, colors.soil),
-    renderBox(0, GROUND_Y - 1, RIGHT_X + 26, GROUND_Y + 2, colors.grass),
+    renderBox(0, GROUND_Y, TANK_WIDTH, FLOOR_Y + WALL + 5, colors.soil),
+    renderBox(0, GROUND_Y - 1, TANK_WIDTH, GROUND_Y + 2, colors.grass),
     renderElement(
       'g',
       { stroke: colors.ink, 'stroke-width': 1.25 },
@@ -70,8 +71,8 @@ function renderStructure(): string {
 
 /** The inlet and outlet tees are schematic: their depths are not measured. */
 function renderTees(): string {
-  const inlet = `M${LEFT_X - 26} 53H${LEFT_X + 18}M${LEFT_X + 18} 49V88`;
-  const outlet = `M${RIGHT_X + 22} 58H${RIGHT_X - 18}M${RIGHT_X - 18} 49V104`;
+  const inlet = `M0 53H${LEFT_X + 18}M${LEFT_X + 18} 49V88`;
+  const outlet = `M${TANK_WIDTH} 58H${RIGHT_X - 18}M${RIGHT_X - 18} 49V104`;
   const pipe = { d: inlet + outlet, fill: 'none', 'stroke-linecap': 'square' };
   return (
     renderElement('path', { ...pipe, stroke: colors.ink, 'stroke-width': 8 }) +
@@ -95,21 +96,27 @@ function renderDepthDimension(liquidDepthInches: number): string {
     formatArrowhead(bottom, top, 7);
   return [
     renderElement('path', { d, fill: 'none', stroke: colors.dimension, 'stroke-width': 1.25 }),
-    renderText(top.x, middleY - 3, 'middle', colors.dimension, formatNumber(liquidDepthInches)),
-    renderText(top.x, middleY + 12, 'middle', colors.dimension, 'in deep'),
+    renderText(top.x, middleY - 3, 'middle', colors.dimension, 'Depth'),
+    renderText(
+      top.x,
+      middleY + 12,
+      'middle',
+      colors.dimension,
+      `${formatNumber(liquidDepthInches)} in`,
+    ),
   ].join('');
 }
 
 /** Labels have fixed rows and a leader each, so thin layers never make them overlap. */
 function renderLayerLabel({ name, inches, top, bottom }: Layer, index: number): string {
-  const labelY = SURFACE_Y + 6 + index * (LABEL_SPACING * 2 + 10);
+  const labelY = FIRST_LABEL_Y + index * LABEL_SPACING;
   const target = { x: RIGHT_X - 6, y: (top + bottom) / 2 };
   const leader = formatPolyline(
     target,
     { x: RIGHT_X + WALL + 4, y: target.y },
     { x: LABEL_X - 5, y: labelY },
   );
-  const value = inches === null ? 'not measured' : `${formatNumber(inches)} in`;
+  const value = inches === null ? 'Unknown' : `${formatNumber(inches)} in`;
   return [
     renderElement('path', { d: leader, fill: 'none', stroke: colors.ink, 'stroke-width': 1 }),
     renderElement('circle', { cx: target.x, cy: target.y, r: 2, fill: colors.ink }),
@@ -132,15 +139,16 @@ export function renderTankSvg(readings: TankReadings): string | null {
       renderBox(LEFT_X + 0.6, top, RIGHT_X - 0.6, bottom, color),
     ),
     renderTees(),
-    renderText(6, 44, 'start', colors.mutedInk, 'Inlet'),
+    renderText(10, 43, 'start', colors.mutedInk, 'Inlet'),
+    renderText(LABEL_X, 48, 'start', colors.mutedInk, 'Outlet'),
     renderDepthDimension(solids.liquidDepthInches),
     ...layers.map(renderLayerLabel),
     renderText(
-      (LEFT_X + RIGHT_X) / 2,
+      TANK_WIDTH / 2,
       TANK_HEIGHT - 6,
       'middle',
       colors.mutedInk,
-      'Layers drawn to scale',
+      'Layers are to scale. Pipes are not.',
     ),
   );
 }
