@@ -57,7 +57,7 @@ const PART_RULES = `
 svg,img{display:block}
 figure{position:relative}
 figure>img,figure>svg{position:absolute;left:0;top:0;width:100%;height:100%}
-.photo img{border-radius:6px}
+.photo img,.drawing svg{border-radius:6px}
 .signature img{object-fit:contain;object-position:left bottom}
 .placeholder{display:flex;align-items:center;justify-content:center;border:1px dashed ${colors.inputBorder};border-radius:6px;color:${colors.textSecondary};font-size:11px;line-height:14px;text-align:center}`;
 

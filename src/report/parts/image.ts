@@ -1,6 +1,7 @@
 import type { Photo } from '@/domain/inspection';
 
 import { renderAnnotationsSvg } from '../graphics/annotationsSvg';
+import type { Size } from '../graphics/svg';
 import { stackBoxes, type Box } from '../layout/box';
 import { createText } from '../layout/text';
 import { markup, trustMarkup, type Markup } from '../markup';
@@ -10,11 +11,6 @@ export const PHOTO_WIDTH = 194;
 /** An upright 3:4 photo fills the column. A taller one is scaled down, never cropped. */
 const MAX_PHOTO_HEIGHT = 259;
 const PLACEHOLDER_HEIGHT = 96;
-
-interface Size {
-  width: number;
-  height: number;
-}
 
 export function createFigure(content: Markup, { width, height }: Size, className = ''): Box {
   const style = `width:${width}px;height:${height}px`;

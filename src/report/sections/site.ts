@@ -1,12 +1,14 @@
 import type { Inspection } from '@/domain/inspection';
 
-import { renderSketchSvg, SKETCH_HEIGHT, SKETCH_WIDTH } from '../graphics/sketchSvg';
+import { SKETCH_SIZE } from '../graphics/sketchLayout';
+import { renderSketchSvg } from '../graphics/sketchSvg';
 import { frameBox } from '../layout/box';
+import { CONTENT_WIDTH } from '../layout/pageGeometry';
 import type { Block } from '../layout/paginate';
 import { createDrawing } from '../parts/image';
-import { createParagraphs, createSection } from '../parts/section';
+import { createParagraphs, createSection, PANEL_PADDING } from '../parts/section';
 
-const PRINTED_SKETCH_WIDTH = 460;
+const PRINTED_SKETCH_WIDTH = 396;
 
 export function createSiteNotesSection({ siteNotes }: Inspection): Block[] {
   return createSection('Site notes', createParagraphs(siteNotes.text, 'body'));
@@ -14,7 +16,12 @@ export function createSiteNotesSection({ siteNotes }: Inspection): Block[] {
 
 export function createSketchSection({ sketch }: Inspection): Block[] {
   if (sketch.elements.length === 0) return [];
-  const svgSize = { width: SKETCH_WIDTH, height: SKETCH_HEIGHT };
-  const drawing = createDrawing(renderSketchSvg(sketch.elements), svgSize, PRINTED_SKETCH_WIDTH);
-  return createSection('Site sketch (not to scale)', [frameBox(drawing, { top: 2 })]);
+  const svg = renderSketchSvg(sketch.elements);
+  const panel = frameBox(createDrawing(svg, SKETCH_SIZE, PRINTED_SKETCH_WIDTH), {
+    top: PANEL_PADDING,
+    bottom: PANEL_PADDING,
+    sides: (CONTENT_WIDTH - PRINTED_SKETCH_WIDTH) / 2,
+    className: 'panel muted',
+  });
+  return createSection('Site sketch (not to scale)', [panel]);
 }

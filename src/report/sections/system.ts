@@ -10,7 +10,8 @@ import { createDrawing } from '../parts/image';
 import { BLOCK_GAP, createPanel, createSection, PANEL_PADDING } from '../parts/section';
 import type { ReportInput } from '../reportInput';
 
-const TANK_COLUMN_WIDTH = 320;
+const TANK_COLUMN_WIDTH = 330;
+const COLUMN_GAP = 16;
 
 function createInsights(insights: SystemInsight[], width: number): Box {
   const textWidth = width - 2 * PANEL_PADDING;
@@ -36,24 +37,18 @@ function createTankAndInsights({ inspection: { system }, pack }: ReportInput): B
     { width: TANK_WIDTH, height: TANK_HEIGHT },
     TANK_COLUMN_WIDTH,
   );
-  const insightWidth = CONTENT_WIDTH - TANK_COLUMN_WIDTH - BLOCK_GAP;
+  const insightWidth = CONTENT_WIDTH - TANK_COLUMN_WIDTH - COLUMN_GAP;
   const columns = [
     { box: tank, width: TANK_COLUMN_WIDTH },
     { box: createInsights(insights, insightWidth), width: insightWidth },
   ];
-  return arrangeColumns(columns, { gap: BLOCK_GAP, align: 'center' });
+  return arrangeColumns(columns, { gap: COLUMN_GAP, align: 'center' });
 }
 
 export function createSystemSection(input: ReportInput): Block[] {
   const facts = listSystemFacts(input.inspection.system);
   if (facts.length === 0) return [];
 
-  const blocks: Block[] = [
-    createFactPanel(facts, 4),
-    { ...createTankAndInsights(input), spaceBefore: BLOCK_GAP },
-  ];
-  return createSection(
-    'System details and readings',
-    blocks.filter((block) => block.height > 0),
-  );
+  const box = stackBoxes([createFactPanel(facts, 4), createTankAndInsights(input)], BLOCK_GAP);
+  return createSection('System details and readings', [box]);
 }
