@@ -5,5 +5,6 @@ import type { Directory } from 'expo-file-system';
  * as they are, and `java.net.URI` rejects those on Android.
  */
 export function joinUri(directory: Directory, path: string): string {
-  return directory.uri + path.split('/').map(encodeURIComponent).join('/');
+  const segments = path.split('/').map(encodeURIComponent);
+  return [directory.uri.replace(/\/$/, ''), ...segments].join('/');
 }

@@ -1,0 +1,21 @@
+import { notificationAsync, selectionAsync } from 'expo-haptics';
+
+import { deviceHaptics } from '@/services/haptics/deviceHaptics';
+
+jest.mock('expo-haptics', () => ({
+  NotificationFeedbackType: { Success: 'success' },
+  notificationAsync: jest.fn(),
+  selectionAsync: jest.fn(),
+}));
+
+it('plays the selection feedback', () => {
+  deviceHaptics.playSelection();
+
+  expect(selectionAsync).toHaveBeenCalledTimes(1);
+});
+
+it('plays the success feedback', () => {
+  deviceHaptics.playSuccess();
+
+  expect(notificationAsync).toHaveBeenCalledWith('success');
+});

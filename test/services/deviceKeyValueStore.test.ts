@@ -1,0 +1,18 @@
+import { deviceKeyValueStore } from '@/services/keyValue/deviceKeyValueStore';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+
+it('reads back what it stored', async () => {
+  await deviceKeyValueStore.setItem('records/initial/profile', '{}');
+
+  expect(await deviceKeyValueStore.getItem('records/initial/profile')).toBe('{}');
+});
+
+it('reads a removed key as null', async () => {
+  await deviceKeyValueStore.setItem('settings', '{}');
+  await deviceKeyValueStore.multiRemove(['settings']);
+
+  expect(await deviceKeyValueStore.getItem('settings')).toBeNull();
+});
