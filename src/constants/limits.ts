@@ -8,3 +8,5 @@ export const MAX_SHORT_TEXT_LENGTH = 60;
 export const MAX_REASON_LENGTH = 1000;
 /** Keeps an inspection with a full note on every item under Android's 2 MB limit on one value. */
 export const MAX_NOTE_LENGTH = 10_000;
+
+export const FREE_INSPECTION_LIMIT = 3;

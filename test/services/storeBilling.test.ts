@@ -1,0 +1,202 @@
+import { createStoreBilling, UNLOCK_PRODUCT_ID } from '@/services/billing/createStoreBilling';
+
+import { createStoreError } from '../../dev/billing/createFakeStoreModule';
+import type { StorePurchase } from '../../modules/store-billing/types';
+
+const UNREACHABLE = createStoreError('ERR_STORE_UNREACHABLE');
+const UNLOCKED = { status: 'unlocked', transactionId: 'order-1' };
+
+function buildPurchase(overrides: Partial<StorePurchase> = {}): StorePurchase {
+  return { id: 'order-1', state: 'purchased', isVerified: true, isFinished: false, ...overrides };
+}
+
+function setUpBilling(storeName: 'appStore' | 'googlePlay' = 'appStore') {
+  const store = {
+    getPrice: jest.fn().mockResolvedValue('49,99 €'),
+    purchaseProduct: jest.fn().mockResolvedValue(buildPurchase()),
+    getPurchases: jest.fn().mockResolvedValue([]),
+    syncPurchases: jest.fn().mockResolvedValue(undefined),
+    finishPurchase: jest.fn().mockResolvedValue(undefined),
+    addListener: jest.fn(),
+  };
+  return { store, billing: createStoreBilling(store, storeName) };
+}
+
+describe('getPrice', () => {
+  it('returns the price as the store formats it', async () => {
+    const { store, billing } = setUpBilling();
+
+    expect(await billing.getPrice()).toEqual({ status: 'loaded', price: '49,99 €' });
+    expect(store.getPrice).toHaveBeenCalledWith(UNLOCK_PRODUCT_ID);
+  });
+
+  it('reports an unreachable store', async () => {
+    const { store, billing } = setUpBilling();
+    store.getPrice.mockRejectedValue(UNREACHABLE);
+
+    expect(await billing.getPrice()).toEqual({ status: 'unreachable' });
+  });
+});
+
+describe('buyUnlock', () => {
+  it('unlocks with a verified purchase and finishes it', async () => {
+    const { store, billing } = setUpBilling();
+
+    expect(await billing.buyUnlock()).toEqual(UNLOCKED);
+    expect(store.finishPurchase).toHaveBeenCalledWith('order-1');
+  });
+
+  it('unlocks even when finishing fails', async () => {
+    const { store, billing } = setUpBilling();
+    store.finishPurchase.mockRejectedValue(UNREACHABLE);
+
+    expect(await billing.buyUnlock()).toEqual(UNLOCKED);
+  });
+
+  it.each([
+    ['an unverified purchase', buildPurchase({ isVerified: false }), 'refused'],
+    ['a pending Play payment', buildPurchase({ state: 'pending' }), 'pending'],
+    ['an Ask to Buy request', null, 'pending'],
+  ])('neither unlocks with nor finishes %s', async (_name, purchase, status) => {
+    const { store, billing } = setUpBilling();
+    store.purchaseProduct.mockResolvedValue(purchase);
+
+    expect(await billing.buyUnlock()).toEqual({ status });
+    expect(store.finishPurchase).not.toHaveBeenCalled();
+  });
+
+  it.each([
+    ['cancelled', createStoreError('ERR_STORE_CANCELLED')],
+    ['unreachable', UNREACHABLE],
+    ['refused', createStoreError('ERR_STORE_REFUSED')],
+    ['refused', new Error('An error without a code')],
+  ])('reports %s for %s', async (status, error) => {
+    const { store, billing } = setUpBilling();
+    store.purchaseProduct.mockRejectedValue(error);
+
+    expect(await billing.buyUnlock()).toEqual({ status });
+  });
+
+  it('unlocks when the product is already owned', async () => {
+    const { store, billing } = setUpBilling('googlePlay');
+    store.purchaseProduct.mockRejectedValue(createStoreError('ERR_STORE_ALREADY_OWNED'));
+    store.getPurchases.mockResolvedValue([buildPurchase()]);
+
+    expect(await billing.buyUnlock()).toEqual(UNLOCKED);
+  });
+
+  it('reports a refusal when the store says owned but lists no purchase', async () => {
+    const { store, billing } = setUpBilling('googlePlay');
+    store.purchaseProduct.mockRejectedValue(createStoreError('ERR_STORE_ALREADY_OWNED'));
+
+    expect(await billing.buyUnlock()).toEqual({ status: 'refused' });
+  });
+});
+
+describe('restorePurchase', () => {
+  it('does not ask for a sign-in when the device already knows the purchase', async () => {
+    const { store, billing } = setUpBilling();
+    store.getPurchases.mockResolvedValue([buildPurchase()]);
+
+    expect(await billing.restorePurchase()).toEqual(UNLOCKED);
+    expect(store.syncPurchases).not.toHaveBeenCalled();
+  });
+
+  it('finds a purchase that appears after syncing', async () => {
+    const { store, billing } = setUpBilling();
+    store.getPurchases.mockResolvedValueOnce([]).mockResolvedValue([buildPurchase()]);
+
+    expect(await billing.restorePurchase()).toEqual(UNLOCKED);
+  });
+
+  it('does not restore a refunded purchase', async () => {
+    const { store, billing } = setUpBilling();
+    store.getPurchases.mockResolvedValue([buildPurchase({ state: 'revoked' })]);
+
+    expect(await billing.restorePurchase()).toEqual({ status: 'notFound' });
+  });
+
+  it('does not mistake an unreachable store for an account without a purchase', async () => {
+    const { store, billing } = setUpBilling();
+    store.syncPurchases.mockRejectedValue(UNREACHABLE);
+
+    expect(await billing.restorePurchase()).toEqual({ status: 'unreachable' });
+  });
+});
+
+describe('isUnlocked', () => {
+  it('finishes a purchase that completed while the app was closed', async () => {
+    const { store, billing } = setUpBilling();
+    store.getPurchases.mockResolvedValue([buildPurchase()]);
+
+    expect(await billing.isUnlocked(null)).toEqual(UNLOCKED);
+    expect(store.finishPurchase).toHaveBeenCalledWith('order-1');
+  });
+
+  it('does not finish a purchase twice', async () => {
+    const { store, billing } = setUpBilling();
+    store.getPurchases.mockResolvedValue([buildPurchase({ isFinished: true })]);
+
+    await billing.isUnlocked('order-1');
+
+    expect(store.finishPurchase).not.toHaveBeenCalled();
+  });
+
+  it('reports a refund that the App Store lists', async () => {
+    const { store, billing } = setUpBilling();
+    store.getPurchases.mockResolvedValue([buildPurchase({ state: 'revoked' })]);
+
+    expect(await billing.isUnlocked('order-1')).toEqual({ status: 'revoked' });
+  });
+
+  it('ignores the refund of an earlier purchase', async () => {
+    const { store, billing } = setUpBilling();
+    store.getPurchases.mockResolvedValue([buildPurchase({ id: 'order-0', state: 'revoked' })]);
+
+    expect(await billing.isUnlocked('order-1')).toEqual({ status: 'notFound' });
+  });
+
+  it('does not treat an empty App Store list as a refund', async () => {
+    const { store, billing } = setUpBilling();
+
+    expect(await billing.isUnlocked('order-1')).toEqual({ status: 'notFound' });
+    expect(store.syncPurchases).not.toHaveBeenCalled();
+  });
+
+  it('reports a refund when Google Play answers and still omits the purchase', async () => {
+    const { billing } = setUpBilling('googlePlay');
+
+    expect(await billing.isUnlocked('order-1')).toEqual({ status: 'revoked' });
+  });
+
+  it('does not treat an empty Play cache as a refund while offline', async () => {
+    const { store, billing } = setUpBilling('googlePlay');
+    store.syncPurchases.mockRejectedValue(UNREACHABLE);
+
+    expect(await billing.isUnlocked('order-1')).toEqual({ status: 'unreachable' });
+  });
+
+  it('stays unlocked when the purchase returns to the Play cache', async () => {
+    const { store, billing } = setUpBilling('googlePlay');
+    store.getPurchases.mockResolvedValueOnce([]).mockResolvedValue([buildPurchase()]);
+
+    expect(await billing.isUnlocked('order-1')).toEqual(UNLOCKED);
+  });
+
+  it('reads only the Play cache for a user who has not bought', async () => {
+    const { store, billing } = setUpBilling('googlePlay');
+
+    expect(await billing.isUnlocked(null)).toEqual({ status: 'notFound' });
+    expect(store.syncPurchases).not.toHaveBeenCalled();
+  });
+});
+
+it('removes the native listener on unsubscribe', () => {
+  const { store, billing } = setUpBilling();
+  const remove = jest.fn();
+  store.addListener.mockReturnValue({ remove });
+
+  billing.subscribe(jest.fn())();
+
+  expect(remove).toHaveBeenCalledTimes(1);
+});
