@@ -80,18 +80,21 @@ export function replaceStatuses(
   return { ...inspection, items };
 }
 
+export function createCustomTemplateKey(uniqueId: string): string {
+  return `custom.${uniqueId}`;
+}
+
 export function addCustomItem(
   inspection: Inspection,
-  { uniqueId, section, label }: { uniqueId: string; section: string; label: string },
+  { templateKey, section, label }: Pick<ChecklistItem, 'templateKey' | 'section' | 'label'>,
 ): Inspection {
-  const templateKey = `custom.${uniqueId}`;
   const item = createRecord({
     id: getItemId(inspection.id, templateKey),
     templateKey,
     section,
     label,
     unit: null,
-    addedAt: createTimestamp(),
+    addedAt: createTimestamp(inspection.items.at(-1)?.addedAt ?? undefined),
     ...EMPTY_ANSWER,
   });
   return { ...inspection, items: [...inspection.items, item] };

@@ -17,6 +17,15 @@ export function removeAccents(text: string): string {
   return text.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
 }
 
+/** Drops case, accents and apostrophes, and turns other punctuation into single spaces. */
+export function normalizeSearchText(text: string): string {
+  return removeAccents(text)
+    .toLowerCase()
+    .replace(/['’]/g, '')
+    .replace(/[\s.,#-]+/g, ' ')
+    .trim();
+}
+
 /** Splits `418 Cedar Hollow Rd, Dripping Springs, TX` at its first comma or line break. */
 export function splitAddress(address: string): { street: string; locality: string } {
   const separatorIndex = address.search(/[,\n]/);

@@ -1,0 +1,106 @@
+import { z } from 'zod';
+
+import {
+  listProfileImagePaths,
+  profileSchema,
+  savedNoteSchema,
+  type Profile,
+  type SavedNote,
+} from '@/domain/profile';
+import { timestampSchema } from '@/domain/record';
+import type { Services } from '@/services/services';
+
+import {
+  CODE_PACK_KEY_PREFIX,
+  DEFAULT_CODE_PACK_ID,
+  loadCodePackStore,
+  type CodePackStore,
+} from './codePackStore';
+import { loadInspectionIndex, type InspectionIndex } from './inspectionIndex';
+import { createInspectionStore, type InspectionStore } from './inspectionStore';
+import { loadPersistedValue, type PersistedValue } from './persistence/persistedValue';
+import { loadRecordKeys, type RecordKeys } from './persistence/recordKeys';
+import { createStorage, type Storage } from './persistence/storage';
+import { queueImageCleanup } from './queueImageCleanup';
+
+const settingsSchema = z.object({
+  defaultCodePackId: z.string(),
+  lastBackupAt: timestampSchema.nullable(),
+});
+const photoTargetSchema = z.object({ inspectionId: z.string(), itemId: z.string() });
+
+export type Settings = z.infer<typeof settingsSchema>;
+export type PhotoTarget = z.infer<typeof photoTargetSchema>;
+
+export interface AppStores {
+  storage: Storage;
+  keys: RecordKeys;
+  index: InspectionIndex;
+  inspections: InspectionStore;
+  codePacks: CodePackStore;
+  profile: PersistedValue<Profile | null>;
+  savedNotes: PersistedValue<SavedNote[]>;
+  settings: PersistedValue<Settings>;
+  /** The item whose camera is open, for when Android terminates the app behind it. */
+  photoTarget: PersistedValue<PhotoTarget | null>;
+}
+
+/** Rejects when storage cannot be read, so that the app never starts on empty state by mistake. */
+export async function loadAppStores({
+  keyValueStore,
+  files,
+}: Pick<Services, 'keyValueStore' | 'files'>): Promise<AppStores> {
+  const storage = createStorage(keyValueStore);
+  const [keys, storedKeys] = await Promise.all([
+    loadRecordKeys(storage),
+    keyValueStore.getAllKeys(),
+  ]);
+  const listKeySuffixes = (prefix: string) =>
+    storedKeys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
+
+  const [index, codePacks, profile, savedNotes, settings, photoTarget] = await Promise.all([
+    loadInspectionIndex(storage, keys, listKeySuffixes(keys.inspectionPrefix)),
+    loadCodePackStore(storage, listKeySuffixes(CODE_PACK_KEY_PREFIX)),
+    loadPersistedValue(storage, {
+      key: keys.profile,
+      schema: profileSchema.nullable(),
+      defaultValue: null,
+    }),
+    loadPersistedValue(storage, {
+      key: keys.savedNotes,
+      schema: z.array(savedNoteSchema),
+      defaultValue: [],
+    }),
+    loadPersistedValue(storage, {
+      key: 'settings',
+      schema: settingsSchema,
+      defaultValue: { defaultCodePackId: DEFAULT_CODE_PACK_ID, lastBackupAt: null },
+    }),
+    loadPersistedValue(storage, {
+      key: 'photo-target',
+      schema: photoTargetSchema.nullable(),
+      defaultValue: null,
+    }),
+  ]);
+
+  profile.subscribe((current, previous) =>
+    queueImageCleanup(
+      storage,
+      files,
+      listProfileImagePaths(previous),
+      listProfileImagePaths(current),
+    ),
+  );
+
+  return {
+    storage,
+    keys,
+    index,
+    inspections: createInspectionStore({ storage, keys, files, index }),
+    codePacks,
+    profile,
+    savedNotes,
+    settings,
+    photoTarget,
+  };
+}

@@ -1,0 +1,39 @@
+import { identifierSchema } from '@/domain/record';
+
+import type { Storage } from './storage';
+
+/** Names the record set in use. A restore writes a new set, then switches with this one key. */
+export const ACTIVE_RECORD_SET_KEY = 'active-record-set';
+export const RECORD_SETS_PREFIX = 'records/';
+const INITIAL_RECORD_SET_ID = 'initial';
+
+export interface RecordKeys {
+  prefix: string;
+  profile: string;
+  savedNotes: string;
+  staleIndexIds: string;
+  /** Followed by an inspection's id. */
+  inspectionPrefix: string;
+  /** Followed by the first character of the ids that the shard holds. */
+  indexShardPrefix: string;
+}
+
+export function createRecordKeys(recordSetId: string): RecordKeys {
+  const prefix = `${RECORD_SETS_PREFIX}${recordSetId}/`;
+  return {
+    prefix,
+    profile: `${prefix}profile`,
+    savedNotes: `${prefix}saved-notes`,
+    staleIndexIds: `${prefix}stale-index-ids`,
+    inspectionPrefix: `${prefix}inspection/`,
+    indexShardPrefix: `${prefix}index/`,
+  };
+}
+
+export async function loadRecordKeys(storage: Storage): Promise<RecordKeys> {
+  const pointer = await storage.readValue(ACTIVE_RECORD_SET_KEY, identifierSchema);
+  if (pointer.status === 'invalid') {
+    throw new Error(`The value at key "${ACTIVE_RECORD_SET_KEY}" is not a record set id`);
+  }
+  return createRecordKeys(pointer.status === 'valid' ? pointer.value : INITIAL_RECORD_SET_ID);
+}
