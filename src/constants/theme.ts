@@ -110,7 +110,13 @@ export type ColorName = keyof Theme['colors'];
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const radius = { chip: 8, control: 12, card: 16, pill: 999 };
-export const sizes = { touchTarget: 48, button: 56, statusButton: 60, contentWidth: 720 };
+export const sizes = {
+  touchTarget: 48,
+  button: 56,
+  statusButton: 60,
+  contentWidth: 720,
+  gridWidth: 960,
+};
 
 export const fonts = { regular: 'Inter-Regular', semiBold: 'Inter-SemiBold', bold: 'Inter-Bold' };
 

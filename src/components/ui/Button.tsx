@@ -1,0 +1,78 @@
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+
+import { radius, sizes, spacing, type Theme } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'link' | 'dangerLink';
+
+interface ButtonProps {
+  label: string;
+  onPress(): void;
+  /** Defaults to `label`. Give one where several buttons share their visible text. */
+  accessibilityLabel?: string;
+  variant?: ButtonVariant;
+  icon?: IconName;
+  isBusy?: boolean;
+  isDisabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+function getButtonColors({ colors, statusColors }: Theme, variant: ButtonVariant) {
+  const { solid, onSolid } = statusColors.fail;
+  return {
+    primary: { fill: colors.primary, edge: colors.primary, ink: colors.onPrimary },
+    secondary: { fill: colors.surface, edge: colors.inputBorder, ink: colors.text },
+    danger: { fill: solid, edge: solid, ink: onSolid },
+    link: { fill: 'transparent', edge: 'transparent', ink: colors.link },
+    dangerLink: { fill: 'transparent', edge: 'transparent', ink: colors.danger },
+  }[variant];
+}
+
+export function Button({
+  label,
+  onPress,
+  accessibilityLabel = label,
+  variant = 'primary',
+  icon,
+  isBusy = false,
+  isDisabled = false,
+  style,
+}: ButtonProps) {
+  const { fill, edge, ink } = getButtonColors(useTheme(), variant);
+  const isLink = variant === 'link' || variant === 'dangerLink';
+  return (
+    <Touchable
+      label={accessibilityLabel}
+      onPress={isBusy ? undefined : () => onPress()}
+      disabled={isDisabled}
+      aria-busy={isBusy}
+      style={[
+        styles.button,
+        !isLink && styles.filled,
+        { backgroundColor: fill, borderColor: edge },
+        style,
+      ]}
+    >
+      {isBusy && <ActivityIndicator color={ink} />}
+      {icon && !isBusy && <Icon name={icon} color={ink} size={isLink ? 20 : 22} />}
+      <Text variant={isLink ? 'bodyStrong' : 'cardTitle'} isCentered style={{ color: ink }}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
+  filled: {
+    minHeight: sizes.button,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.control,
+    borderWidth: 1,
+  },
+});

@@ -1,0 +1,81 @@
+import { useEffect, type ReactNode } from 'react';
+import { BackHandler, ScrollView, StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radius, spacing } from '@/constants/theme';
+import type { DialogText } from '@/contexts/dialogContext';
+import { useTheme } from '@/hooks/useTheme';
+
+import { IconDisc } from './IconDisc';
+import { Text } from './Text';
+import { getToneColors, TONE_ICONS } from './tones';
+
+interface DialogProps extends DialogText {
+  onDismiss(): void;
+  children: ReactNode;
+}
+
+/** An overlay rather than a native modal, so that iOS can present the camera or mail right after. */
+export function Dialog({ title, message, tone = 'info', onDismiss, children }: DialogProps) {
+  const theme = useTheme();
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onDismiss();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onDismiss]);
+
+  return (
+    <Animated.View
+      entering={FadeIn.duration(120)}
+      style={[StyleSheet.absoluteFill, { backgroundColor: theme.colors.scrim }]}
+    >
+      <ScrollView
+        contentContainerStyle={[
+          styles.backdrop,
+          { paddingTop: insets.top + spacing.lg, paddingBottom: insets.bottom + spacing.lg },
+        ]}
+      >
+        <View
+          role="alertdialog"
+          aria-modal
+          aria-label={title}
+          aria-live="assertive"
+          onAccessibilityEscape={onDismiss}
+          style={[styles.dialog, { backgroundColor: theme.colors.surface }]}
+        >
+          <IconDisc name={TONE_ICONS[tone]} size={60} colors={getToneColors(theme, tone)} />
+          <Text variant="heading" role="heading" isCentered>
+            {title}
+          </Text>
+          <Text color="textSecondary" isCentered>
+            {message}
+          </Text>
+          <View style={styles.buttons}>{children}</View>
+        </View>
+      </ScrollView>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+  },
+  dialog: {
+    width: '100%',
+    maxWidth: 380,
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.lg + spacing.xs,
+    borderRadius: radius.card + spacing.xs,
+  },
+  buttons: { alignSelf: 'stretch', gap: spacing.sm, marginTop: spacing.sm },
+});

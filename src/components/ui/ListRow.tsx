@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { sizes, spacing } from '@/constants/theme';
+import { useLayout } from '@/hooks/useLayout';
+import { useTheme } from '@/hooks/useTheme';
+
+import { Icon, type IconName } from './Icon';
+import { IconDisc } from './IconDisc';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked'> {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  iconColors?: { tint: string; onTint: string };
+  /** Defaults to a chevron on a row that can be pressed. */
+  trailing?: ReactNode;
+  onPress?(): void;
+}
+
+/** Above this text scale the icon gives its width to the words. */
+const MAX_FONT_SCALE_WITH_ICON = 1.5;
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  iconColors,
+  trailing,
+  onPress,
+  ...accessibilityProps
+}: ListRowProps) {
+  const { colors } = useTheme();
+  const { fontScale } = useLayout();
+  const content = (
+    <>
+      {icon && fontScale <= MAX_FONT_SCALE_WITH_ICON && (
+        <IconDisc name={icon} size={40} colors={iconColors} />
+      )}
+      <View style={styles.text}>
+        <Text variant="bodyStrong">{title}</Text>
+        {subtitle ? (
+          <Text variant="secondary" color="textSecondary">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {trailing ?? (onPress && <Icon name="chevron-forward" color={colors.textSecondary} />)}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable
+      label={subtitle ? `${title}, ${subtitle}` : title}
+      onPress={() => onPress()}
+      style={styles.row}
+      {...accessibilityProps}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.button,
+    paddingVertical: spacing.md,
+  },
+  text: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,46 @@
+import { StyleSheet } from 'react-native';
+
+import { MAX_FONT_SCALE, radius, spacing } from '@/constants/theme';
+import type { ItemStatus } from '@/domain/inspection';
+import { STATUS_LABELS, type OverallResult } from '@/domain/result';
+import { useTheme } from '@/hooks/useTheme';
+
+import { Icon } from './Icon';
+import { Row } from './Row';
+import { Text } from './Text';
+
+/** Filled icons. Each has an outlined twin whose name ends in `-outline`. */
+export const STATUS_ICONS = {
+  pass: 'checkmark-circle',
+  concern: 'warning',
+  fail: 'close-circle',
+  na: 'remove-circle',
+  unanswered: 'ellipsis-horizontal-circle',
+} as const;
+
+interface StatusBadgeProps {
+  status: ItemStatus | OverallResult;
+  maxFontScale?: number;
+}
+
+export function StatusBadge({ status, maxFontScale = MAX_FONT_SCALE }: StatusBadgeProps) {
+  const itemStatus = status === 'incomplete' ? 'unanswered' : status;
+  const { solid, onSolid } = useTheme().statusColors[itemStatus];
+  return (
+    <Row gap="xs" style={[styles.badge, { backgroundColor: solid }]}>
+      <Icon name={STATUS_ICONS[itemStatus]} color={onSolid} size={17} />
+      <Text variant="label" maxFontSizeMultiplier={maxFontScale} style={{ color: onSolid }}>
+        {STATUS_LABELS[status]}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    borderRadius: radius.pill,
+    paddingLeft: spacing.sm,
+    paddingRight: spacing.md,
+    paddingVertical: 6,
+  },
+});

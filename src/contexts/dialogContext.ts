@@ -1,0 +1,27 @@
+import { createRequiredContext } from './createRequiredContext';
+
+export interface DialogText {
+  title: string;
+  message: string;
+  tone?: 'info' | 'warning' | 'danger' | 'success';
+}
+
+export interface DialogChoice<Value> {
+  label: string;
+  value: Value;
+  variant?: 'primary' | 'secondary' | 'danger';
+}
+
+export interface Dialogs {
+  showMessage(text: DialogText): Promise<void>;
+  /** The `danger` tone also colours the confirming button. */
+  askConfirmation(
+    question: DialogText & { confirmLabel: string; cancelLabel?: string },
+  ): Promise<boolean>;
+  /** Resolves with null when the user cancels. */
+  askChoice<const Value>(
+    question: DialogText & { choices: DialogChoice<Value>[]; cancelLabel?: string },
+  ): Promise<Value | null>;
+}
+
+export const [DialogContext, useDialogs] = createRequiredContext<Dialogs>('DialogContext');
