@@ -1,0 +1,3 @@
+export function CodePacksScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CustomItemScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function OverrideScreen() {
+  return null;
+}

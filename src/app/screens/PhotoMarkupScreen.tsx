@@ -1,0 +1,3 @@
+export function PhotoMarkupScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ProfileSignatureScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SignatureScreen() {
+  return null;
+}

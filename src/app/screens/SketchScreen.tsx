@@ -1,0 +1,3 @@
+export function SketchScreen() {
+  return null;
+}

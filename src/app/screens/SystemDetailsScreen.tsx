@@ -1,0 +1,3 @@
+export function SystemDetailsScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function BackupSettingsRow() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SketchCard() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SystemDetailsCard() {
+  return null;
+}

@@ -1,0 +1,10 @@
+export function createMemoryKeyValueStore(values = new Map<string, string>()) {
+  return {
+    values,
+    getItem: async (key: string) => values.get(key) ?? null,
+    setItem: async (key: string, value: string) => void values.set(key, value),
+    removeItem: async (key: string) => void values.delete(key),
+    multiRemove: async (keys: readonly string[]) => keys.forEach((key) => values.delete(key)),
+    getAllKeys: async () => Array.from(values.keys()),
+  };
+}
