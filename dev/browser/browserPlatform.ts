@@ -1,0 +1,55 @@
+import { randomUUID } from 'expo-crypto';
+
+import type { DevPlatform } from '../devPlatform';
+import { openDevPanel } from '../panel/DevPanelHandle';
+import { getDevSetting, setDevSettings } from '../settings/devSettings';
+import { loadBlobs } from './blobStore';
+import { browserCamera } from './browserCamera';
+import { BrowserDatePicker } from './BrowserDatePicker';
+import { browserFileStore } from './browserFileStore';
+import { BrowserHtmlPreview } from './BrowserHtmlPreview';
+import { browserImageProcessor } from './browserImageProcessor';
+import { browserKeyValueStore } from './browserKeyValueStore';
+import { browserLocator } from './browserLocator';
+import { browserPrinter } from './browserPrinter';
+import { browserSharer } from './browserSharer';
+import { BrowserSignaturePad } from './BrowserSignaturePad';
+import { browserMailer, MailComposer } from './MailComposer';
+import { simulateNotch, simulateTextScale } from './simulateDisplay';
+
+/** The parameters leave the URL, so that a reload does not load the sample data again. */
+async function applyUrlSettings(): Promise<void> {
+  await setDevSettings(Object.fromEntries(new URLSearchParams(location.search)));
+  history.replaceState(null, '', location.pathname);
+}
+
+export async function createPlatform(): Promise<DevPlatform> {
+  await applyUrlSettings();
+  // Lets Playwright and the browser's console change an outcome while the app runs.
+  Object.assign(window, { setDevSettings });
+  simulateTextScale(Number(getDevSetting('textScale')));
+  if (getDevSetting('safeArea') === 'notch') simulateNotch();
+  await loadBlobs();
+
+  return {
+    Overlay: MailComposer,
+    services: {
+      keyValueStore: browserKeyValueStore,
+      files: browserFileStore,
+      images: browserImageProcessor,
+      camera: browserCamera,
+      printer: browserPrinter,
+      mailer: browserMailer,
+      sharer: browserSharer,
+      location: browserLocator,
+      haptics: { playSelection() {}, playSuccess() {} },
+      views: {
+        SignaturePad: BrowserSignaturePad,
+        HtmlPreview: BrowserHtmlPreview,
+        DatePicker: BrowserDatePicker,
+      },
+      createId: randomUUID,
+      openSystemSettings: async () => openDevPanel(),
+    },
+  };
+}
