@@ -86,9 +86,9 @@ func (s *testServer) publishVersions(id string, versions ...string) {
 	}
 }
 
-func (s *testServer) withdrawVersion(id, version string) response {
+func (s *testServer) withdrawExample(version string) response {
 	s.tb.Helper()
-	return s.put(buildVersionPath(id, version)+"/withdrawal", nil)
+	return s.put(buildVersionPath("example", version)+"/withdrawal", nil)
 }
 
 // listVersions returns the list's entries as "id@version".

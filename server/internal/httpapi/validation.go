@@ -1,6 +1,7 @@
 package httpapi
 
 import (
+	"errors"
 	"fmt"
 	"net/http"
 	"slices"
@@ -65,7 +66,7 @@ func validateRequest(routes routeTable) gin.HandlerFunc {
 func convertValidationError(err error) error {
 	var parameterErrors, bodyErrors []api.FieldError
 	for _, cause := range flattenErrors(err) {
-		requestError, ok := cause.(*openapi3filter.RequestError)
+		requestError, ok := errors.AsType[*openapi3filter.RequestError](cause)
 		if !ok {
 			return cause
 		}
@@ -87,7 +88,7 @@ func convertValidationError(err error) error {
 func listFieldErrors(requestError *openapi3filter.RequestError) []api.FieldError {
 	var fieldErrors []api.FieldError
 	for _, cause := range flattenErrors(requestError.Err) {
-		schemaError, ok := cause.(*openapi3.SchemaError)
+		schemaError, ok := errors.AsType[*openapi3.SchemaError](cause)
 		if !ok {
 			return []api.FieldError{{Field: rootField, Message: requestError.Error()}}
 		}
@@ -112,7 +113,7 @@ func getFieldPath(schemaError *openapi3.SchemaError) string {
 }
 
 func flattenErrors(err error) []error {
-	multiError, ok := err.(openapi3.MultiError)
+	multiError, ok := err.(openapi3.MultiError) //nolint:errorlint // errors.As would skip the enclosing RequestError.
 	if !ok {
 		return []error{err}
 	}

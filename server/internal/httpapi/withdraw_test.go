@@ -14,7 +14,7 @@ func startServerWithWithdrawnVersion(t *testing.T) *testServer {
 	t.Helper()
 	server := startServer(t)
 	server.publishVersions("example", "2027.1")
-	require.Equal(t, http.StatusOK, server.withdrawVersion("example", "2027.1").status)
+	require.Equal(t, http.StatusOK, server.withdrawExample("2027.1").status)
 	return server
 }
 
@@ -23,7 +23,7 @@ func TestWithdrawingTheLatestVersionListsThePreviousOne(t *testing.T) {
 	server.publishVersions("example", "2027.1", "2027.2")
 	server.publishVersions("texas", "2027.2")
 
-	server.withdrawVersion("example", "2027.2")
+	server.withdrawExample("2027.2")
 
 	assert.Equal(t, []string{"example@2027.1", "texas@2027.2"}, server.listVersions())
 }
@@ -49,7 +49,7 @@ func TestWithdrawalRecordsWhoAndWhen(t *testing.T) {
 	server.publishVersions("example", "2027.1")
 	server.switchToNewPublisher("second@example.com")
 
-	publication := decodeJSON[api.Publication](t, server.withdrawVersion("example", "2027.1").body)
+	publication := decodeJSON[api.Publication](t, server.withdrawExample("2027.1").body)
 
 	assert.Equal(t, testEmail, publication.PublishedBy)
 	assert.Equal(t, new("second@example.com"), publication.WithdrawnBy)
@@ -60,11 +60,11 @@ func TestRepeatedWithdrawalKeepsTheFirstRecord(t *testing.T) {
 	server := startServerWithWithdrawnVersion(t)
 	server.switchToNewPublisher("second@example.com")
 
-	publication := decodeJSON[api.Publication](t, server.withdrawVersion("example", "2027.1").body)
+	publication := decodeJSON[api.Publication](t, server.withdrawExample("2027.1").body)
 
 	assert.Equal(t, new(testEmail), publication.WithdrawnBy)
 }
 
 func TestWithdrawingAnUnpublishedVersionIsNotFound(t *testing.T) {
-	requireProblem(t, startServer(t).withdrawVersion("example", "2027.1"), http.StatusNotFound)
+	requireProblem(t, startServer(t).withdrawExample("2027.1"), http.StatusNotFound)
 }
