@@ -1,5 +1,5 @@
 import type { Annotation, Point } from './drawing';
-import { isDrag, simplifyPath } from './drawingPoints';
+import { findDragEnds, isDrag, simplifyPath } from './drawingPoints';
 import type { Photo } from './inspection';
 
 export type AnnotationKind = Annotation['kind'];
@@ -7,7 +7,7 @@ export type AnnotationKind = Annotation['kind'];
 export const MAX_ANNOTATIONS_PER_PHOTO = 30;
 export const MAX_FREEHAND_POINTS = 120;
 
-/** About 14 bytes a point, so all markup takes under 400 KB of Android's 2 MB value limit. */
+/** About 14 bytes a point, so all markup takes under 200 KB of Android's 2 MB value limit. */
 export const MAX_POINTS_PER_INSPECTION = 12_000;
 
 const INITIAL_TOLERANCE = 0.002;
@@ -20,12 +20,11 @@ function thinPoints(points: Point[], tolerance = INITIAL_TOLERANCE): Point[] {
 
 /** Returns `null` when `stroke` is too short to be deliberate. */
 export function createAnnotation(kind: AnnotationKind, stroke: Point[]): Annotation | null {
-  const start = stroke[0];
-  const end = stroke.at(-1);
-  if (!start || !end || !stroke.some((point) => isDrag(start, point))) return null;
+  const ends = findDragEnds(stroke);
+  if (!ends) return null;
 
   if (kind === 'freehand') return { kind, points: thinPoints(stroke) };
-  if (kind === 'arrow') return isDrag(start, end) ? { kind, start, end } : null;
+  if (kind === 'arrow') return isDrag(ends.start, ends.end) ? { kind, ...ends } : null;
 
   // The stroke's bounds serve both a diagonal drag and a loop drawn around the subject.
   const xValues = stroke.map(([x]) => x);

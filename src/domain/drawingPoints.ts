@@ -20,6 +20,13 @@ export function isDrag(start: Point, end: Point): boolean {
   return measureDistance(start, end) >= MIN_DRAG_DISTANCE;
 }
 
+/** The ends of a stroke, or `null` when it never left its start, as in a tap. */
+export function findDragEnds(stroke: Point[]): { start: Point; end: Point } | null {
+  const start = stroke[0];
+  const end = stroke.at(-1);
+  return start && end && stroke.some((point) => isDrag(start, point)) ? { start, end } : null;
+}
+
 export function measureSegmentDistance(point: Point, start: Point, end: Point): number {
   const [deltaX, deltaY] = [end[0] - start[0], end[1] - start[1]];
   const squaredLength = deltaX ** 2 + deltaY ** 2;

@@ -1,6 +1,9 @@
 import type { Point, SketchElement, SketchSymbol } from './drawing';
 import { clampPoint } from './drawingPoints';
 
+export type SymbolElement = Extract<SketchElement, { kind: 'symbol' }>;
+export type LineElement = Extract<SketchElement, { kind: 'line' }>;
+
 export const MAX_SKETCH_ELEMENTS = 60;
 export const MAX_SKETCH_LABEL_LENGTH = 24;
 
@@ -47,12 +50,13 @@ export function createSymbol(symbol: SketchSymbol, elements: SketchElement[]): S
   return { kind: 'symbol', symbol, center, label: SKETCH_SYMBOL_NAMES[symbol] };
 }
 
-export function createLine(start: Point, end: Point): SketchElement {
+/** Returns `end`, moved onto the axis through `start` when the line is nearly parallel to it. */
+export function snapToAxis(start: Point, end: Point): Point {
   const width = Math.abs(end[0] - start[0]);
   const height = Math.abs(end[1] - start[1]);
   const endX = width < height * SNAP_SLOPE ? start[0] : end[0];
   const endY = height < width * SNAP_SLOPE ? start[1] : end[1];
-  return { kind: 'line', start, end: [endX, endY], label: '' };
+  return [endX, endY];
 }
 
 function limitOffset(offset: number, coordinates: number[]): number {
@@ -83,4 +87,9 @@ export function normalizeLabel(element: SketchElement, text: string): string {
 export function describeElement(element: SketchElement): string {
   const name = element.kind === 'line' ? 'Line' : SKETCH_SYMBOL_NAMES[element.symbol];
   return element.label === '' || element.label === name ? name : `${name}: ${element.label}`;
+}
+
+export function describeSketch(elements: SketchElement[]): string {
+  if (elements.length === 0) return 'The sketch is empty.';
+  return `The sketch shows ${elements.map(describeElement).join(', ')}.`;
 }

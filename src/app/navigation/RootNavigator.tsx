@@ -12,6 +12,7 @@ import { CoordinatesScreen } from '../screens/CoordinatesScreen';
 import { CustomItemScreen } from '../screens/CustomItemScreen';
 import { EditDetailsScreen } from '../screens/EditDetailsScreen';
 import { LicensesScreen } from '../screens/LicensesScreen';
+import { MovePhotoScreen } from '../screens/MovePhotoScreen';
 import { NewInspectionScreen } from '../screens/NewInspectionScreen';
 import { OverrideScreen } from '../screens/OverrideScreen';
 import { PaywallScreen } from '../screens/PaywallScreen';
@@ -62,6 +63,7 @@ export function RootNavigator() {
               <Stack.Screen name="Profile" component={ProfileScreen} />
               <Stack.Screen name="Paywall" component={PaywallScreen} />
               <Stack.Screen name="CustomItem" component={CustomItemScreen} />
+              <Stack.Screen name="MovePhoto" component={MovePhotoScreen} />
               <Stack.Screen name="PercReading" component={PercReadingScreen} />
               <Stack.Screen name="Coordinates" component={CoordinatesScreen} />
               <Stack.Screen name="SystemDetails" component={SystemDetailsScreen} />

@@ -39,6 +39,7 @@ export type RootStackParams = {
   CustomItem: InspectionParams & { section: string };
   Photo: InspectionParams & { photoId: string };
   PhotoMarkup: InspectionParams & { photoId: string };
+  MovePhoto: InspectionParams & { photoId: string };
   PercReading: InspectionParams & { readingId?: string };
   Coordinates: InspectionParams;
   SystemDetails: InspectionParams;

@@ -24,7 +24,9 @@ export function updateSelectedElement(
   update: (element: SketchElement) => SketchElement,
 ): SketchState {
   return {
-    elements: elements.map((element, index) => (index === selectedIndex ? update(element) : element)),
+    elements: elements.map((element, index) =>
+      index === selectedIndex ? update(element) : element,
+    ),
     selectedIndex,
   };
 }

@@ -1,4 +1,4 @@
-import type { SketchElement } from '@/domain/drawing';
+import type { SymbolElement } from '@/domain/sketch';
 
 import { SYMBOL_DRAWINGS } from './sketchSymbols';
 import { toVector, type Size, type Vector } from './svg';
@@ -11,8 +11,6 @@ const MARGIN = 5;
 
 /** `x` and `y` are the center. */
 export type Box = Vector & Size;
-
-type SymbolElement = Extract<SketchElement, { kind: 'symbol' }>;
 
 /** Reserved for the "Not to scale" note. */
 export const SCALE_NOTE_BOX: Box = { x: 312, y: 389, width: 88, height: 18 };

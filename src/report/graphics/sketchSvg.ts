@@ -1,5 +1,6 @@
 import { diagramColors as colors } from '@/constants/theme';
 import type { SketchElement } from '@/domain/drawing';
+import type { LineElement, SymbolElement } from '@/domain/sketch';
 
 import { markup } from '../markup';
 import { LABEL_STYLE, layOutLabels, type SketchLabel } from './sketchLabels';
@@ -36,7 +37,7 @@ function renderGraphPaper(): string {
   );
 }
 
-function renderSymbol(element: Extract<SketchElement, { kind: 'symbol' }>): string {
+function renderSymbol(element: SymbolElement): string {
   const { x, y, width, height } = getSymbolBox(element);
   if (element.symbol !== 'propertyLine') {
     const transform = `translate(${x.toFixed(1)} ${y.toFixed(1)})`;
@@ -55,7 +56,7 @@ function isDimension(element: SketchElement): boolean {
   return element.kind === 'line' && /\d/.test(element.label);
 }
 
-function renderLine(element: Extract<SketchElement, { kind: 'line' }>): string {
+function renderLine(element: LineElement): string {
   const start = toVector(element.start, SKETCH_SIZE);
   const end = toVector(element.end, SKETCH_SIZE);
   const style = { fill: 'none', 'stroke-linecap': 'round', 'stroke-linejoin': 'round' };

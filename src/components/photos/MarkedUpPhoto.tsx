@@ -1,0 +1,15 @@
+import { SvgDrawing } from '@/components/drawing/SvgDrawing';
+import type { Photo } from '@/domain/inspection';
+import { renderAnnotationsSvg } from '@/report/graphics/annotationsSvg';
+
+import { MissingPhoto } from './MissingPhoto';
+import { PhotoImage } from './PhotoImage';
+
+/** The image and its overlay both fit the parent around its center, so they stay aligned. */
+export function MarkedUpPhoto({ photo, isThumbnail }: { photo: Photo; isThumbnail?: boolean }) {
+  return (
+    <PhotoImage filePath={photo.filePath} placeholder={<MissingPhoto isThumbnail={isThumbnail} />}>
+      {photo.annotations.length > 0 && <SvgDrawing svg={renderAnnotationsSvg(photo)} />}
+    </PhotoImage>
+  );
+}
