@@ -81,3 +81,10 @@ export function formatPosition(position: {
   const pair = `${formatCoordinate(position.latitude)}, ${formatCoordinate(position.longitude)}`;
   return position.accuracyM === null ? pair : `${pair} (${formatAccuracy(position.accuracyM)})`;
 }
+
+/** Beyond this radius a fix can lie on the neighboring lot. */
+const POOR_ACCURACY_M = 20;
+
+export function hasPoorAccuracy({ accuracyM }: { accuracyM: number | null }): boolean {
+  return accuracyM !== null && accuracyM > POOR_ACCURACY_M;
+}

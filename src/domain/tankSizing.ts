@@ -1,6 +1,13 @@
 import type { CodePack } from './codePack';
-import { formatNumber } from './numberInput';
+import { formatNumber, type NumberRules } from './numberInput';
 import { formatCount } from './text';
+
+export const BEDROOM_RULES: NumberRules = { maxDecimalPlaces: 0, max: 99 };
+export const DAILY_FLOW_RULES: NumberRules = {
+  maxDecimalPlaces: 2,
+  max: 100_000,
+  allowsThousands: true,
+};
 
 export interface TankSizeInput {
   bedrooms?: number | null;

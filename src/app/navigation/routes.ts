@@ -41,7 +41,7 @@ export type RootStackParams = {
   PhotoMarkup: InspectionParams & { photoId: string };
   MovePhoto: InspectionParams & { photoId: string };
   PercReading: InspectionParams & { readingId?: string };
-  Coordinates: InspectionParams;
+  Coordinates: InspectionParams & { isAccessDenied?: boolean };
   SystemDetails: InspectionParams;
   Sketch: InspectionParams;
   Override: InspectionParams;

@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { IconDisc } from '@/components/ui/IconDisc';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
+import type { PercReading } from '@/domain/inspection';
+import { formatNumber } from '@/domain/numberInput';
+import { computeReadingMpi, formatInches, formatMpi } from '@/domain/perc';
+import { useLayout } from '@/hooks/useLayout';
+import { useTheme } from '@/hooks/useTheme';
+
+interface PercReadingCardProps {
+  reading: PercReading;
+  onPress(): void;
+}
+
+export function PercReadingCard({ reading, onPress }: PercReadingCardProps) {
+  const { colors } = useTheme();
+  const { isCompact } = useLayout();
+  const mpi = formatMpi(computeReadingMpi(reading));
+  const measurement = `${formatNumber(reading.minutes)} min · ${formatInches(reading.inches)} in drop`;
+  const label = `${reading.holeLabel}, ${measurement}, ${mpi} minutes per inch`;
+  return (
+    <Card isAccented action={{ label, onPress }}>
+      <Row gap="md">
+        {!isCompact && <IconDisc name="water-outline" />}
+        <Row isSpread canWrap style={styles.content}>
+          <View style={styles.description}>
+            <Text variant="cardTitle">{reading.holeLabel}</Text>
+            <Text variant="secondary" color="textSecondary">
+              {measurement}
+            </Text>
+          </View>
+          <View style={styles.rate}>
+            <Text variant="title">{mpi}</Text>
+            <Text variant="secondary" color="textSecondary">
+              MPI
+            </Text>
+          </View>
+        </Row>
+        <Icon name="chevron-forward" color={colors.textSecondary} />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+  description: { flexGrow: 1, flexBasis: 130, gap: 2 },
+  rate: { alignItems: 'flex-end', marginVertical: -spacing.xs },
+});

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
+import { useLayout } from '@/hooks/useLayout';
+
+interface InputRowProps {
+  label: string;
+  error?: string;
+  children: ReactNode;
+}
+
+/** A calculator's label beside its control, or above it when there is no room. */
+export function InputRow({ label, error, children }: InputRowProps) {
+  const { isCompact } = useLayout();
+  return (
+    <View style={styles.field}>
+      <Row isSpread canWrap>
+        <Text variant="bodyStrong">{label}</Text>
+        <View style={{ width: isCompact ? '100%' : '60%' }}>{children}</View>
+      </Row>
+      {error ? (
+        <Text variant="label" color="danger" role="alert">
+          {error}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.sm },
+});

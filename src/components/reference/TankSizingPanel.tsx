@@ -1,0 +1,89 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Input } from '@/components/ui/Input';
+import { typography } from '@/constants/theme';
+import type { CodePack } from '@/domain/codePack';
+import { parseNumberInput, type NumberRules } from '@/domain/numberInput';
+import { BEDROOM_RULES, computeTankSize, DAILY_FLOW_RULES } from '@/domain/tankSizing';
+
+import { InputRow } from './InputRow';
+import { SourceCard } from './SourceNotes';
+import { Stepper } from './Stepper';
+import { TankSizeResult } from './TankSizeResult';
+
+function parseOptionalInput(text: string, rules: NumberRules) {
+  return text.trim() === '' ? undefined : parseNumberInput(text, rules);
+}
+
+export function TankSizingPanel({ pack }: { pack: CodePack }) {
+  const [bedroomsText, setBedroomsText] = useState('');
+  const [flowText, setFlowText] = useState('');
+  const bedrooms = parseOptionalInput(bedroomsText, BEDROOM_RULES);
+  const flow = parseOptionalInput(flowText, DAILY_FLOW_RULES);
+  const bedroomCount = bedrooms?.value ?? 0;
+  const hasError = bedrooms?.error !== undefined || flow?.error !== undefined;
+  const tankSize =
+    (bedrooms || flow) && !hasError
+      ? computeTankSize(pack, { bedrooms: bedrooms?.value, dailyFlowGpd: flow?.value })
+      : null;
+
+  function stepBedrooms(step: number): void {
+    const nextCount = bedroomCount + step;
+    setBedroomsText(nextCount === 0 ? '' : String(nextCount));
+  }
+
+  return (
+    <>
+      <Card>
+        <InputRow label="Bedrooms" error={bedrooms?.error}>
+          <Stepper
+            quantityName="bedrooms"
+            canDecrease={bedroomCount > 0}
+            canIncrease={bedroomCount < BEDROOM_RULES.max}
+            onStep={stepBedrooms}
+          >
+            <Input
+              label="Bedrooms"
+              placeholder="–"
+              inputMode="numeric"
+              returnKeyType="done"
+              selectTextOnFocus
+              value={bedroomsText}
+              onChangeText={setBedroomsText}
+              isInvalid={bedrooms?.error !== undefined}
+              style={styles.count}
+            />
+          </Stepper>
+        </InputRow>
+        <InputRow label="Daily flow" error={flow?.error}>
+          <Input
+            label="Daily flow in gallons"
+            placeholder="gal/day, optional"
+            inputMode="decimal"
+            returnKeyType="done"
+            value={flowText}
+            onChangeText={setFlowText}
+            isInvalid={flow?.error !== undefined}
+          />
+        </InputRow>
+      </Card>
+      <TankSizeResult
+        pack={pack}
+        tankSize={tankSize}
+        prompt={hasError ? 'Correct the entry above' : 'Enter bedrooms, daily flow or both'}
+      />
+      <SourceCard title="Source of sizing" source={pack.sources.tankSizing} />
+      <SourceCard title="Source of catalogue sizes" source={pack.sources.catalogue} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  count: {
+    fontFamily: typography.heading.fontFamily,
+    fontSize: typography.heading.fontSize,
+    textAlign: 'center',
+  },
+});
