@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
+import { fakeBilling } from '../billing/fakeBilling';
 import type { DevPlatform } from '../devPlatform';
 import { openDevPanel } from '../panel/DevPanelHandle';
 import { getDevSetting, setDevSettings } from '../settings/devSettings';
@@ -43,6 +44,7 @@ export async function createPlatform(): Promise<DevPlatform> {
       sharer: browserSharer,
       location: browserLocator,
       haptics: { playSelection() {}, playSuccess() {} },
+      billing: fakeBilling,
       views: {
         SignaturePad: BrowserSignaturePad,
         HtmlPreview: BrowserHtmlPreview,

@@ -14,6 +14,7 @@ import { DeviceDatePicker } from '@/services/views/DeviceDatePicker';
 import { DeviceHtmlPreview } from '@/services/views/DeviceHtmlPreview';
 import { DeviceSignaturePad } from '@/services/views/DeviceSignaturePad';
 
+import { fakeBilling } from '../billing/fakeBilling';
 import type { DevPlatform } from '../devPlatform';
 
 /** `createDeviceServices` cannot serve here: it imports native modules that Expo Go lacks. */
@@ -29,6 +30,7 @@ export async function createPlatform(): Promise<DevPlatform> {
       sharer: deviceFileSharer,
       location: deviceLocator,
       haptics: deviceHaptics,
+      billing: fakeBilling,
       views: {
         SignaturePad: DeviceSignaturePad,
         HtmlPreview: DeviceHtmlPreview,

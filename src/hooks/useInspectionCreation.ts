@@ -7,6 +7,7 @@ import { createInspection, type InspectionInput } from '@/domain/inspectionEdits
 import { copyFromPreviousVisit } from '@/domain/returnVisit';
 
 interface InspectionCreation {
+  /** Opens the form, or the Paywall once the free inspections are used. */
   openNewInspection(previousVisitId?: string): void;
   /** Stores the inspection and replaces the form with it. */
   submitNewInspection(
@@ -20,16 +21,22 @@ interface InspectionCreation {
 export function useInspectionCreation(): InspectionCreation {
   const navigation = useNavigation();
   const { createId } = useServices();
-  const { inspections } = useStores();
+  const { inspections, entitlement } = useStores();
   return {
     openNewInspection(previousVisitId) {
-      navigation.navigate('NewInspection', { previousVisitId });
+      const newInspection = { previousVisitId };
+      if (entitlement.canCreateInspection()) navigation.navigate('NewInspection', newInspection);
+      else navigation.navigate('Paywall', { newInspection });
     },
     async submitNewInspection(input, pack, previousVisit) {
       const inspection = createInspection(createId(), input, pack);
-      await inspections.addInspection(
-        previousVisit ? copyFromPreviousVisit(inspection, previousVisit) : inspection,
+      const wasCreated = await entitlement.runCountedCreation(() =>
+        inspections.addInspection(
+          previousVisit ? copyFromPreviousVisit(inspection, previousVisit) : inspection,
+        ),
       );
+      // A refund can lock the app while the form is open. The form stays below, with its text.
+      if (!wasCreated) return navigation.navigate('Paywall', {});
       navigation.dispatch(StackActions.replace('Inspection', { inspectionId: inspection.id }));
     },
   };

@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { Linking } from 'react-native';
 
+import { deviceBilling } from './billing/deviceBilling';
 import { deviceCamera } from './camera/deviceCamera';
 import { deviceFileStore } from './files/deviceFileStore';
 import { deviceHaptics } from './haptics/deviceHaptics';
@@ -26,6 +27,7 @@ export function createDeviceServices(): Services {
     sharer: deviceFileSharer,
     location: deviceLocator,
     haptics: deviceHaptics,
+    billing: deviceBilling,
     views: {
       SignaturePad: DeviceSignaturePad,
       HtmlPreview: DeviceHtmlPreview,

@@ -1,3 +1,4 @@
+import type { Billing } from './billing/billing';
 import type { Camera } from './camera/camera';
 import type { FileStore } from './files/fileStore';
 import type { Haptics } from './haptics/haptics';
@@ -20,6 +21,7 @@ export interface Services {
   sharer: FileSharer;
   location: Locator;
   haptics: Haptics;
+  billing: Billing;
   views: DeviceViews;
   /** Returns a random UUID. */
   createId(): string;

@@ -16,6 +16,7 @@ import {
   loadCodePackStore,
   type CodePackStore,
 } from './codePackStore';
+import { loadEntitlementStore, type EntitlementStore } from './entitlementStore';
 import { loadInspectionIndex, type InspectionIndex } from './inspectionIndex';
 import { createInspectionStore, type InspectionStore } from './inspectionStore';
 import { loadPersistedValue, type PersistedValue } from './persistence/persistedValue';
@@ -38,6 +39,7 @@ export interface AppStores {
   index: InspectionIndex;
   inspections: InspectionStore;
   codePacks: CodePackStore;
+  entitlement: EntitlementStore;
   profile: PersistedValue<Profile | null>;
   savedNotes: PersistedValue<SavedNote[]>;
   settings: PersistedValue<Settings>;
@@ -98,6 +100,7 @@ export async function loadAppStores({
     index,
     inspections: createInspectionStore({ storage, keys, files, index }),
     codePacks,
+    entitlement: await loadEntitlementStore(storage),
     profile,
     savedNotes,
     settings,

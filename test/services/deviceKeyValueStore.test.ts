@@ -1,7 +1,7 @@
 import { deviceKeyValueStore } from '@/services/keyValue/deviceKeyValueStore';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 
 it('reads back what it stored', async () => {

@@ -1,6 +1,7 @@
 import { Buffer } from 'node:buffer';
 import { randomUUID } from 'node:crypto';
 
+import { createFakeBilling } from './fakeBilling';
 import { createMemoryFileStore } from './memoryFileStore';
 import { createMemoryKeyValueStore } from './memoryKeyValueStore';
 
@@ -44,6 +45,7 @@ export function createTestServices() {
       })),
     },
     haptics: { playSelection: jest.fn(), playSuccess: jest.fn() },
+    billing: createFakeBilling(),
     createId: () => randomUUID(),
     openSystemSettings: jest.fn(async () => {}),
   };

@@ -7,6 +7,7 @@ import type { HtmlPreviewProps } from './deviceViews';
 /** The URL that both platforms give a document loaded from a string. */
 const DOCUMENT_URL = 'about:blank';
 
+/** The document's viewport tag sets the width that is fitted to the screen. */
 export function DeviceHtmlPreview({ html }: HtmlPreviewProps) {
   // The system may end the WebView's process, as while a mail app is open, leaving it blank.
   const [mountCount, setMountCount] = useState(0);

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing } from '@/constants/theme';
+import { useLayout } from '@/hooks/useLayout';
+import { useTheme } from '@/hooks/useTheme';
+
+interface PaywallLayoutProps {
+  children: ReactNode;
+  closeButton?: ReactNode;
+  actions: ReactNode;
+}
+
+/** Above this text scale, fixed actions would leave no room, so they scroll with the content. */
+const MAX_FONT_SCALE_WITH_FIXED_ACTIONS = 1.3;
+const COLUMN_WIDTH = 480;
+
+export function PaywallLayout({ children, closeButton, actions }: PaywallLayoutProps) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const areActionsFixed = useLayout().fontScale <= MAX_FONT_SCALE_WITH_FIXED_ACTIONS;
+  // An iOS page sheet starts below the status bar.
+  const paddingTop = Platform.OS === 'ios' ? 0 : insets.top;
+  const footer = <View style={[styles.column, styles.actions]}>{actions}</View>;
+
+  return (
+    <View
+      style={[
+        styles.screen,
+        { backgroundColor: colors.surface, paddingTop, paddingBottom: insets.bottom },
+      ]}
+    >
+      <View style={styles.topBar}>{closeButton}</View>
+      <ScrollView contentContainerStyle={styles.scrollContent}>
+        <View style={[styles.column, styles.content]}>{children}</View>
+        {!areActionsFixed && footer}
+      </ScrollView>
+      {areActionsFixed && footer}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  topBar: { alignItems: 'flex-end', paddingHorizontal: spacing.xl, paddingTop: spacing.sm },
+  scrollContent: { flexGrow: 1 },
+  column: {
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.xl,
+  },
+  content: { flexGrow: 1, paddingVertical: spacing.sm },
+  actions: { gap: spacing.sm, paddingVertical: spacing.md },
+});
