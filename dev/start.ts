@@ -4,14 +4,9 @@ import { once } from 'node:events';
 import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
 
+import { getDevPorts, getExpoEnv, type DevPorts } from './host/devPorts';
 import { startRegistry } from './host/devRegistry';
-import { EXPO_CLI_PATH, OFFLINE_EXPO_ENV } from './host/expoCli';
-import { getPrintUrl, startBrowserPrinting } from './host/startBrowserPrinting';
-
-const { values } = parseArgs({ options: { port: { type: 'string', default: '8081' } } });
-const appPort = Number(values.port);
-const registryPort = appPort - 1;
-const printPort = appPort + 1;
+import { startBrowserPrinting } from './host/startBrowserPrinting';
 
 function findLanAddress(): string {
   const addresses = Object.values(networkInterfaces()).flat();
@@ -19,47 +14,41 @@ function findLanAddress(): string {
   return process.env.REACT_NATIVE_PACKAGER_HOSTNAME ?? lanAddress?.address ?? '127.0.0.1';
 }
 
-async function runDevServers(): Promise<void> {
+/** Resolves with Metro's exit code. Metro owns the terminal, so Ctrl-C may reach only Metro. */
+async function runMetro(ports: DevPorts, lanAddress: string): Promise<number> {
+  const args = ['node_modules/expo/bin/cli', 'start', 'dev', '--go', '--port', String(ports.app)];
+  const env = { ...getExpoEnv(ports, lanAddress), ...process.env };
+  const metro = spawn(process.execPath, args, { stdio: 'inherit', env });
+  for (const name of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(name, () => metro.kill('SIGINT'));
+  const [exitCode] = await once(metro, 'exit');
+  return exitCode ?? 0;
+}
+
+async function runDevServers(ports: DevPorts): Promise<void> {
+  const lanAddress = findLanAddress();
   const shutdown = new AbortController();
-  const { signal } = shutdown;
-  const registryUrl = `http://${findLanAddress()}:${registryPort}`;
   const reportFailure = (consequence: string) => (error: Error) => {
-    if (!signal.aborted) console.warn(`${consequence}: ${error.message}`);
+    if (!shutdown.signal.aborted) console.warn(`${consequence}: ${error.message}`);
   };
 
-  const databaseName = `tankside_dev_${appPort}`;
   const registry = startRegistry({
-    databaseName,
+    databaseName: `tankside_dev_${ports.app}`,
     host: '0.0.0.0',
-    port: registryPort,
-    signal,
+    port: ports.registry,
+    signal: shutdown.signal,
   }).then(
-    () => console.log(`Code pack registry: ${registryUrl}`),
+    () => console.log(`Code pack registry: http://${lanAddress}:${ports.registry}`),
     reportFailure('The app runs without the code pack registry'),
   );
-  const printing = startBrowserPrinting(printPort, appPort).catch(
+  const printing = startBrowserPrinting(ports).catch(
     reportFailure('The browser preview cannot make PDFs'),
   );
-  const metro = spawn(
-    process.execPath,
-    [EXPO_CLI_PATH, 'start', 'dev', '--go', '--port', String(appPort)],
-    {
-      stdio: 'inherit',
-      env: {
-        ...OFFLINE_EXPO_ENV,
-        EXPO_PUBLIC_API_URL: registryUrl,
-        EXPO_PUBLIC_DEV_PRINT_URL: getPrintUrl(printPort),
-        ...process.env,
-      },
-    },
-  );
-  for (const name of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(name, () => metro.kill('SIGINT'));
 
-  const [exitCode] = await once(metro, 'exit');
+  process.exitCode = await runMetro(ports, lanAddress);
   shutdown.abort();
   const [stopPrinting] = await Promise.all([printing, registry]);
   await stopPrinting?.();
-  process.exit(exitCode ?? 0);
 }
 
-void runDevServers();
+const { values } = parseArgs({ options: { port: { type: 'string', default: '8081' } } });
+void runDevServers(getDevPorts(Number(values.port)));

@@ -14,6 +14,7 @@ export function BrowserDatePicker({ value, onSelect }: DatePickerProps) {
     <Row canWrap>
       <input
         type="date"
+        autoFocus
         aria-label="Calendar"
         value={date}
         onChange={(event) => setDate(event.target.value)}

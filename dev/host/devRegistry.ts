@@ -1,6 +1,5 @@
 import { execFile, spawn, type ChildProcess } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
-import { once } from 'node:events';
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
@@ -69,7 +68,6 @@ async function publishPacks(baseUrl: string): Promise<void> {
 /**
  * Starts the real server on a new database that holds the dev publisher and every pack. The
  * database is new each time because a published version is immutable, and packs get edited.
- * Resolves with a function that stops the server.
  */
 export async function startRegistry({ databaseName, host, port, signal }: RegistryOptions) {
   const binaryPath = path.resolve('server/bin', databaseName);
@@ -92,7 +90,4 @@ export async function startRegistry({ databaseName, host, port, signal }: Regist
   });
   await waitUntilListening(server);
   await publishPacks(`http://127.0.0.1:${port}`);
-  return async () => {
-    if (server.kill()) await once(server, 'exit');
-  };
 }

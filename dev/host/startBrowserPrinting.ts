@@ -2,20 +2,20 @@ import { chromium } from '@playwright/test';
 
 import { findChromium } from '../node/findChromium';
 import { printHtmlToPdf } from '../node/printHtmlToPdf';
+import type { DevPorts } from './devPorts';
 import { startPrintServer } from './printServer';
 
-export function getPrintUrl(printPort: number): string {
-  return `http://127.0.0.1:${printPort}/`;
-}
-
-/** Serves the app at `appPort`. Resolves with a function that stops the server and Chromium. */
-export async function startBrowserPrinting(printPort: number, appPort: number) {
+/** Resolves with a function that stops the server and Chromium. */
+export async function startBrowserPrinting(ports: DevPorts) {
   // The caller handles signals: Playwright's own handler would exit before the other children end.
   const browser = await chromium.launch({ executablePath: findChromium(), handleSIGINT: false });
   const server = await startPrintServer({
-    port: printPort,
-    allowedOrigins: [`http://localhost:${appPort}`, `http://127.0.0.1:${appPort}`],
+    port: ports.print,
+    allowedOrigins: [`http://localhost:${ports.app}`, `http://127.0.0.1:${ports.app}`],
     printHtml: (html) => printHtmlToPdf(browser, html),
+  }).catch(async (error: unknown) => {
+    await browser.close();
+    throw error;
   });
   return async () => {
     server.close().closeAllConnections();

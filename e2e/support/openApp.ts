@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { DevSettings } from '../../dev/settings/definitions';
-import { APP_URL } from './servers';
+import { APP_URL, PORTS } from './servers';
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 const LAUNCH_TIMEOUT_MS = 180_000;
@@ -18,4 +18,12 @@ export async function openApp(page: Page, settings: Partial<DevSettings> = {}): 
 /** Changes outcomes while the app runs. */
 export async function setDevSettings(page: Page, settings: Partial<DevSettings>): Promise<void> {
   await page.evaluate(`setDevSettings(${JSON.stringify(settings)})`);
+}
+
+/** Cuts off the registry. `setOffline` would also cut off what stands in for the phone itself. */
+export async function goOffline(page: Page): Promise<void> {
+  await page.route(
+    (url) => Number(url.port) === PORTS.registry,
+    (route) => route.abort('internetdisconnected'),
+  );
 }

@@ -1,0 +1,18 @@
+/** The other servers' ports follow the app's, so one number moves the whole set. */
+export function getDevPorts(appPort: number) {
+  return { registry: appPort - 1, app: appPort, print: appPort + 1 };
+}
+
+export type DevPorts = ReturnType<typeof getDevPorts>;
+
+/** The environment of an Expo command that bundles the dev entry. It needs no network. */
+export function getExpoEnv(ports: DevPorts, registryHost: string) {
+  return {
+    EXPO_OFFLINE: '1',
+    EXPO_NO_TELEMETRY: '1',
+    // Stops the DevTools download and the version checks. The QR code and the keys still work.
+    EXPO_UNSTABLE_HEADLESS: '1',
+    EXPO_PUBLIC_API_URL: `http://${registryHost}:${ports.registry}`,
+    EXPO_PUBLIC_DEV_PRINT_URL: `http://127.0.0.1:${ports.print}`,
+  };
+}
