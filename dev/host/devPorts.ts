@@ -10,8 +10,8 @@ export function getExpoEnv(ports: DevPorts, registryHost: string) {
   return {
     EXPO_OFFLINE: '1',
     EXPO_NO_TELEMETRY: '1',
-    // Stops the DevTools download and the version checks. The QR code and the keys still work.
-    EXPO_UNSTABLE_HEADLESS: '1',
+    // Headless mode skips the DevTools download, but also hides the QR code from a terminal.
+    EXPO_UNSTABLE_HEADLESS: process.stdout.isTTY ? '0' : '1',
     EXPO_PUBLIC_API_URL: `http://${registryHost}:${ports.registry}`,
     EXPO_PUBLIC_DEV_PRINT_URL: `http://127.0.0.1:${ports.print}`,
   };
