@@ -68,7 +68,7 @@ export function createSolidsInsight(readings: TankReadings): SystemInsight | nul
 }
 
 function describeVerification({ isVerified }: TableSource): string {
-  return isVerified ? '' : ' Not yet checked against the published source.';
+  return isVerified ? '' : ' The pack’s figure has not yet been checked against its source.';
 }
 
 function createCapacityInsight(system: SystemValues, pack: CodePack): SystemInsight | null {

@@ -65,6 +65,7 @@ export function DrawingSurface({
 
   function startStroke(event: GestureResponderEvent): void {
     const { identifier, pageX, pageY, locationX, locationY } = event.nativeEvent;
+    if (width === 0) return;
     Keyboard.dismiss();
     touchRef.current = {
       identifier,
@@ -89,7 +90,7 @@ export function DrawingSurface({
       {...accessibilityProps}
       style={styles.area}
       onLayout={({ nativeEvent: { layout } }) => setArea(layout)}
-      onStartShouldSetResponder={() => width > 0}
+      onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
       onResponderGrant={startStroke}
       onResponderMove={extendStroke}

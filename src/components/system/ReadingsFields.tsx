@@ -36,7 +36,7 @@ export function ReadingsFields({ form: { control, trigger } }: { form: SystemFor
         control={control}
         name="liquidDepthInches"
         label="Liquid depth (in)"
-        hint="From the tank floor to the surface, including both layers."
+        hint="Tank floor to surface, with both layers."
         inputMode="decimal"
       />
       <FieldPair>
