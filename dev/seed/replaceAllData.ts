@@ -7,6 +7,7 @@ import type { Inspection } from '@/domain/inspection';
 import type { Services } from '@/services/services';
 import { loadAppStores, type AppStores } from '@/stores/loadAppStores';
 
+import { setSampleEntitlement } from '../billing/setSampleEntitlement';
 import { SAMPLE_SCENES } from '../sample/sampleImages';
 import {
   createSampleInspection,
@@ -66,6 +67,7 @@ async function addInspections(services: Services, stores: AppStores, count: numb
     await addInspection(createJobInspection(services.createId(), job, pack));
   }
   await stores.index.saveIndex();
+  await setSampleEntitlement(stores.entitlement);
 }
 
 /** Call it before the app starts, because it writes through stores of its own. */

@@ -33,6 +33,7 @@ export const DEV_SETTING_DEFINITIONS = {
     label: 'Purchase in the store account',
     options: ['none', 'pending', 'purchased', 'revoked'],
   },
+  sampleUnlock: { label: 'Sample inspections come', options: ['unlocked', 'locked'] },
   textScale: {
     label: 'Text size',
     options: ['1', '1.3', '1.5', '2'],

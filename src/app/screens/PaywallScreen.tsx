@@ -27,7 +27,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   return (
     <PaywallLayout
       closeButton={<Button variant="link" label="Cancel" onPress={navigation.goBack} />}
-      actions={<PaywallActions />}
+      actions={<PaywallActions onClose={navigation.goBack} />}
     >
       <PaywallOffer freeUseCount={freeUseCount} />
     </PaywallLayout>

@@ -2,9 +2,9 @@ import { usePaywall } from '@/hooks/usePaywall';
 
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
-import { STORE_NAME, STORE_NOTICES } from './purchaseText';
+import { STORE_NOTICES } from './purchaseText';
 
-export function PaywallActions() {
+export function PaywallActions({ onClose }: { onClose(): void }) {
   const { priceResult, lastRequest, reloadPrice, sendRequest } = usePaywall();
   const activeOperation = lastRequest?.status === null ? lastRequest.operation : null;
   const status = lastRequest?.status ?? priceResult?.status;
@@ -16,6 +16,7 @@ export function PaywallActions() {
       : undefined;
 
   function renderMainButton() {
+    if (status === 'pending') return <Button variant="secondary" label="Done" onPress={onClose} />;
     if (priceResult === null)
       return <Button label="Loading the price…" isBusy onPress={reloadPrice} />;
     if (priceResult.status !== 'loaded') {
@@ -31,9 +32,9 @@ export function PaywallActions() {
     const isBuying = activeOperation === 'buyUnlock';
     return (
       <Button
-        label={isBuying ? `Waiting for ${STORE_NAME}…` : `Buy for ${priceResult.price}`}
+        label={isBuying ? 'Waiting for the store…' : `Buy for ${priceResult.price}`}
         isBusy={isBuying}
-        isDisabled={activeOperation === 'restorePurchase' || status === 'pending'}
+        isDisabled={activeOperation === 'restorePurchase'}
         onPress={() => sendRequest('buyUnlock')}
       />
     );

@@ -17,7 +17,9 @@ const MAX_FONT_SCALE_WITH_FIXED_ACTIONS = 1.3;
 const COLUMN_WIDTH = 480;
 
 export function PaywallLayout({ children, closeButton, actions }: PaywallLayoutProps) {
-  const { colors } = useTheme();
+  const { isDark, colors } = useTheme();
+  // The mark's navy tile would vanish on the dark surface.
+  const backgroundColor = isDark ? colors.background : colors.surface;
   const insets = useSafeAreaInsets();
   const areActionsFixed = useLayout().fontScale <= MAX_FONT_SCALE_WITH_FIXED_ACTIONS;
   // An iOS page sheet starts below the status bar.
@@ -25,12 +27,7 @@ export function PaywallLayout({ children, closeButton, actions }: PaywallLayoutP
   const footer = <View style={[styles.column, styles.actions]}>{actions}</View>;
 
   return (
-    <View
-      style={[
-        styles.screen,
-        { backgroundColor: colors.surface, paddingTop, paddingBottom: insets.bottom },
-      ]}
-    >
+    <View style={[styles.screen, { backgroundColor, paddingTop, paddingBottom: insets.bottom }]}>
       <View style={styles.topBar}>{closeButton}</View>
       <ScrollView contentContainerStyle={styles.scrollContent}>
         <View style={[styles.column, styles.content]}>{children}</View>

@@ -13,8 +13,8 @@ const HEADLINE_MAX_FONT_SCALE = 1.5;
 function describeFreeUse(freeUseCount: number): string {
   const remainingCount = FREE_INSPECTION_LIMIT - freeUseCount;
   return remainingCount > 0
-    ? `You have ${remainingCount} of ${FREE_INSPECTION_LIMIT} free inspections left. Unlock whenever you are ready.`
-    : `You have used your ${FREE_INSPECTION_LIMIT} free inspections. They stay yours to edit and send.`;
+    ? `You have ${remainingCount} of ${FREE_INSPECTION_LIMIT} free inspections left.\nUnlock whenever you are ready.`
+    : `You’ve used your ${FREE_INSPECTION_LIMIT} free inspections.\nThey stay yours to edit and send.`;
 }
 
 export function PaywallOffer({ freeUseCount }: { freeUseCount: number }) {

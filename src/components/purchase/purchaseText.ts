@@ -25,7 +25,7 @@ export const STORE_NOTICES: Partial<Record<UnlockResult['status'], StoreNotice>>
   unlocked: UNLOCKED_NOTICE,
   pending: {
     title: 'Your payment is pending',
-    message: `Tankside unlocks by itself as soon as ${STORE_NAME} confirms it. You can close this.`,
+    message: `Tankside unlocks by itself as soon as ${STORE_NAME} confirms it.`,
     tone: 'warning',
   },
   notFound: {
@@ -34,7 +34,7 @@ export const STORE_NOTICES: Partial<Record<UnlockResult['status'], StoreNotice>>
     tone: 'warning',
   },
   refused: {
-    title: 'The store turned this down',
+    title: 'The store declined the request',
     message: `Check that your ${STORE_ACCOUNT_NAME} is signed in, can make purchases and has a payment method.`,
     tone: 'danger',
   },
