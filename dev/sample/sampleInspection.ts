@@ -157,7 +157,7 @@ export function createSampleInspection(options: SampleInspectionOptions): Inspec
     systemType: 'aerobic',
   } as const;
   let inspection = addCustomItem(createInspection(id, input, pack), {
-    uniqueId: 'softener',
+    templateKey: 'custom.softener',
     section: 'Site',
     label: 'Water softener drains away from the system',
   });

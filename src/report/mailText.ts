@@ -5,6 +5,8 @@ import type { Profile } from '@/domain/profile';
 import { computeOverallResult, countStatuses, STATUS_LABELS } from '@/domain/result';
 import { formatCount } from '@/domain/text';
 
+import { formatAddressLine } from './address';
+
 export interface ReportMail {
   subject: string;
   /** Plain text. */
@@ -20,7 +22,7 @@ function describeResult(inspection: Inspection): string {
 
 export function createReportMail(inspection: Inspection, profile: Profile): ReportMail {
   const { details, nextService } = inspection;
-  const address = details.address.trim().replace(/,?\s*[\r\n]+\s*/g, ', ');
+  const address = formatAddressLine(details.address);
   const date = formatLongDate(details.date);
   const contactLines = [
     profile.name,

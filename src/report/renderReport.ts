@@ -16,7 +16,7 @@ function renderBlock({ height, spaceBefore = 0, content }: Block): Markup {
 }
 
 function renderPage(page: Page): Markup {
-  return markup`<section class="page">\n${page.map(renderBlock)}</section>\n`;
+  return markup`<section class="page"><div class="blocks">\n${page.map(renderBlock)}</div></section>\n`;
 }
 
 /** A self-contained document without scripts, for both the printer and the preview. */

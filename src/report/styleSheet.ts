@@ -18,6 +18,9 @@ const { colors, statusColors } = lightTheme;
 const SHEET_GAP = 24;
 export const PREVIEW_WIDTH = PAGE_WIDTH + 2 * SHEET_GAP;
 
+// `.blocks` is an inline block because WebKit never paginates inside one. Otherwise it moves a
+// grid's lines near the foot of a page. A phone fits the preview through the viewport; `zoom` does
+// so in a window or frame that ignores the viewport.
 const PAGE_RULES = `
 @page{size:letter;margin:0}
 *{box-sizing:border-box;margin:0}
@@ -25,6 +28,7 @@ html{-webkit-print-color-adjust:exact;print-color-adjust:exact;-webkit-text-size
 body{color:${colors.text};font-family:ReportInter,sans-serif;font-variant-ligatures:none;text-align:left;text-rendering:geometricPrecision}
 .page{width:${PAGE_WIDTH_INCHES}in;height:${PAGE_HEIGHT_INCHES}in;padding:${PAGE_MARGIN_Y}px ${PAGE_MARGIN_X}px;overflow:hidden;background:${colors.surface};break-after:page}
 .page:last-child{break-after:auto}
+.blocks{display:inline-block;width:100%;vertical-align:top}
 @media screen{
 html{background:${colors.track}}
 body{zoom:min(1,100vw / ${PREVIEW_WIDTH}px)}
@@ -57,6 +61,7 @@ const PART_RULES = `
 svg,img{display:block}
 figure{position:relative}
 figure>img,figure>svg{position:absolute;left:0;top:0;width:100%;height:100%}
+.photo img{object-fit:contain}
 .photo img,.drawing svg{border-radius:6px}
 .signature img{object-fit:contain;object-position:left bottom}
 .placeholder{display:flex;align-items:center;justify-content:center;border:1px dashed ${colors.inputBorder};border-radius:6px;color:${colors.textSecondary};font-size:11px;line-height:14px;text-align:center}`;

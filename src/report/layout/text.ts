@@ -19,14 +19,14 @@ export function createLines(lines: string[], styleName: TextStyleName): Box {
   return { height, content: markup`<${tagName} ${attributes}>${lines.join('\n')}</${tagName}>\n` };
 }
 
-/** Wraps `text` to `width`. Text beyond `maxLines` is replaced by an ellipsis. */
+/** Wraps `text` as one paragraph. Text beyond `maxLines` is replaced by an ellipsis. */
 export function createText(
   text: string,
   styleName: TextStyleName,
   width: number,
   maxLines = DEFAULT_MAX_LINES,
 ): Box {
-  const lines = listLines(text, styleName, width);
+  const lines = listLines(text.replace(/\s+/g, ' '), styleName, width);
   if (lines.length <= maxLines) return createLines(lines, styleName);
   const lastLine = appendEllipsis(lines[maxLines - 1] ?? '', TEXT_STYLES[styleName], width);
   return createLines([...lines.slice(0, maxLines - 1), lastLine], styleName);

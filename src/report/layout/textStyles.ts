@@ -18,6 +18,7 @@ const textStyles = {
   subtitle: { fontSize: 15, lineHeight: 21, weight: 400, color: textSecondary },
   heading: { fontSize: 17, lineHeight: 22, weight: 700, letterSpacing: -0.2, tagName: 'h2' },
   company: { fontSize: 16, lineHeight: 21, weight: 700, letterSpacing: -0.1 },
+  longCompany: { fontSize: 11, lineHeight: 14, weight: 600 },
   figure: { fontSize: 24, lineHeight: 28, weight: 700, letterSpacing: -0.4 },
   result: { fontSize: 30, lineHeight: 34, weight: 700, letterSpacing: -0.6 },
   strong: { fontSize: 13, lineHeight: 18, weight: 600 },

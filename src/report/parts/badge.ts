@@ -7,6 +7,8 @@ import { markup, type Markup } from '../markup';
 export type BadgeStatus = ItemStatus | OverallResult;
 
 export const BADGE_HEIGHT = 22;
+/** Holds the widest badge, "Not inspected". */
+export const BADGE_WIDTH = 111;
 
 const DISC = markup`<circle class="icon-shape" cx="8" cy="8" r="8"/>`;
 const TRIANGLE = markup`<path class="icon-shape" d="M6.7 1.3a1.5 1.5 0 0 1 2.6 0l6.5 11.5a1.5 1.5 0 0 1-1.3 2.2h-13a1.5 1.5 0 0 1-1.3-2.2z"/>`;

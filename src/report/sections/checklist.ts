@@ -15,7 +15,7 @@ import { CONTENT_WIDTH } from '../layout/pageGeometry';
 import type { Block } from '../layout/paginate';
 import { createLines, createText, listLines } from '../layout/text';
 import { TEXT_STYLES } from '../layout/textStyles';
-import { createBadge } from '../parts/badge';
+import { BADGE_WIDTH, createBadge } from '../parts/badge';
 import { createPhoto, PHOTO_WIDTH } from '../parts/image';
 import { createSection, LINES_PER_BLOCK, ROW_PADDING } from '../parts/section';
 import type { ReportImages } from '../reportInput';
@@ -23,8 +23,7 @@ import type { ReportImages } from '../reportInput';
 // An item is a badge column and three photo-wide columns. Its text takes those that the photos
 // beside it leave, and photos that outlast the text fill all three.
 const COLUMN_COUNT = 3;
-const GAP = 9;
-const BADGE_WIDTH = CONTENT_WIDTH - COLUMN_COUNT * (PHOTO_WIDTH + GAP);
+const GAP = (CONTENT_WIDTH - BADGE_WIDTH) / COLUMN_COUNT - PHOTO_WIDTH;
 const TEXT_INSET = 6;
 const MAX_NARROW_NOTE_LINES = 7;
 
@@ -63,8 +62,12 @@ function listItemRows(item: ChecklistItem, photos: Box[]): Column[][] {
     const photoColumns = remainingPhotos.splice(0, photoCountBeside);
     const photoHeight = Math.max(0, ...photoColumns.map((column) => column.box.height));
     // The lines reach past the photos, so the note runs on without a gap in the next row.
-    const lineCount = Math.ceil((photoHeight + GAP - title.height) / TEXT_STYLES.body.lineHeight);
-    const lines = remainingLines.splice(0, Math.max(LINES_PER_BLOCK, lineCount));
+    const lineCount = Math.max(
+      LINES_PER_BLOCK,
+      Math.ceil((photoHeight + GAP - title.height) / TEXT_STYLES.body.lineHeight),
+    );
+    const leavesOneLine = remainingLines.length === lineCount + 1;
+    const lines = remainingLines.splice(0, leavesOneLine ? lineCount + 1 : lineCount);
     const text = stackBoxes([title, createLines(lines, 'body')]);
     return [{ box: text, width: textWidth + TEXT_INSET }, ...photoColumns];
   }

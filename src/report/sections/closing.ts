@@ -39,7 +39,8 @@ function createSignatures({ inspection, profile }: ReportInput, images: ReportIm
     });
     const caption = stackBoxes([
       createText(name, 'strong', width),
-      createText(`${role}\n${signedText}`, 'small', width),
+      createText(role, 'small', width),
+      createText(signedText, 'small', width),
     ]);
     return { box: stackBoxes([line, caption], 6), width };
   });

@@ -7,11 +7,10 @@ import { CONTENT_WIDTH } from '../layout/pageGeometry';
 import type { Block } from '../layout/paginate';
 import { createText } from '../layout/text';
 import { markup } from '../markup';
-import { createBadge, type BadgeStatus } from '../parts/badge';
+import { BADGE_WIDTH, createBadge, type BadgeStatus } from '../parts/badge';
 import { createRow, createSection } from '../parts/section';
 
 const TITLE_WIDTH = 200;
-const BADGE_WIDTH = 104;
 const GAP = 12;
 const BAR_WIDTH = CONTENT_WIDTH - TITLE_WIDTH - BADGE_WIDTH - 2 * GAP;
 const BAR_HEIGHT = 6;

@@ -12,6 +12,7 @@ import {
 import { SYSTEM_TYPE_LABELS } from '@/domain/systemType';
 import { splitAddress } from '@/domain/text';
 
+import { formatAddressLine } from '../address';
 import {
   arrangeColumns,
   computeColumnWidth,
@@ -37,7 +38,7 @@ const RESULT_ICON_SIZE = 28;
 const RESULT_PADDING = 20;
 const GAP = 14;
 const TILE_GAP = 8;
-const MAX_ADDRESS_LINES = 12;
+const MAX_ADDRESS_LINES = 14;
 const LINES_PER_OVERRIDE_PANEL = 24;
 
 function createResultColumn(result: OverallResult): Column {
@@ -74,7 +75,7 @@ function createTitle(inspection: Inspection): Box {
     [
       createText(REPORT_TITLE, 'eyebrow', width),
       createText(street, isLongStreet ? 'longTitle' : 'title', width, MAX_ADDRESS_LINES),
-      createText(locality, 'subtitle', width, MAX_ADDRESS_LINES),
+      createText(formatAddressLine(locality), 'subtitle', width, MAX_ADDRESS_LINES),
     ],
     3,
   );

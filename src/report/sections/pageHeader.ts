@@ -3,6 +3,7 @@ import { splitAddress } from '@/domain/text';
 import { arrangeColumns, frameBox, stackBoxes, type Box, type Column } from '../layout/box';
 import { CONTENT_WIDTH } from '../layout/pageGeometry';
 import { createText, listLines } from '../layout/text';
+import type { TextStyleName } from '../layout/textStyles';
 import { markup } from '../markup';
 import { createPlaceholder } from '../parts/image';
 import type { ReportImages, ReportInput } from '../reportInput';
@@ -10,7 +11,7 @@ import type { ReportImages, ReportInput } from '../reportInput';
 export const LOGO_SIZE = { width: 96, height: 40 };
 const COLUMN_GAP = 12;
 const PAGE_LABEL_WIDTH = 160;
-const MAX_COMPANY_LINES = 6;
+const MAX_COMPANY_LINES = 8;
 const MAX_CONTACT_LINES = 4;
 
 function createLogo(logoPath: string, images: ReportImages): Box {
@@ -19,14 +20,19 @@ function createLogo(logoPath: string, images: ReportImages): Box {
   return { height: LOGO_SIZE.height, content: markup`<img class="logo" alt="">` };
 }
 
+function chooseCompanyStyle(company: string, width: number): TextStyleName {
+  if (listLines(company, 'company', width).length === 1) return 'company';
+  return listLines(company, 'strong', width).length <= 2 ? 'strong' : 'longCompany';
+}
+
 /** The text is measured for the widest logo, and moves left when the logo is narrower. */
 function createCompanyColumn({ profile }: ReportInput, images: ReportImages): Column {
   const width = CONTENT_WIDTH - PAGE_LABEL_WIDTH - COLUMN_GAP;
   const textWidth = profile.logoPath ? width - LOGO_SIZE.width - COLUMN_GAP : width;
   const contacts = [`License ${profile.licenseNumber}`, profile.phone, profile.email];
-  const isLongName = listLines(profile.company, 'company', textWidth).length > 1;
+  const companyStyle = chooseCompanyStyle(profile.company, textWidth);
   const text = stackBoxes([
-    createText(profile.company, isLongName ? 'strong' : 'company', textWidth, MAX_COMPANY_LINES),
+    createText(profile.company, companyStyle, textWidth, MAX_COMPANY_LINES),
     createText(contacts.filter(Boolean).join(' · '), 'small', textWidth, MAX_CONTACT_LINES),
   ]);
   if (!profile.logoPath) return { box: text, width };

@@ -80,7 +80,9 @@ function getParentDirectory(path: string): string {
 async function deleteOtherPdfs(files: FileStore, inspectionId: string, pdfPath: string) {
   const paths = await files.listFiles(getReportDirectory(inspectionId));
   for (const path of paths.filter((otherPath) => otherPath !== pdfPath)) {
-    await files.deleteDirectory(getParentDirectory(path));
+    const directory = getParentDirectory(path);
+    if (pdfPath.startsWith(`${directory}/`)) await files.deleteFile(path);
+    else await files.deleteDirectory(directory);
   }
 }
 

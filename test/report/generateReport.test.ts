@@ -1,0 +1,198 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import type { Inspection } from '@/domain/inspection';
+import { editRecord, listImagePaths } from '@/domain/inspectionEdits';
+import { computeReportHash } from '@/domain/inspectionStatus';
+import type { ResizeOptions } from '@/services/images/imageProcessor';
+import { generateReport, listMissingImagePaths } from '@/services/report/generateReport';
+
+import { createNodeFileStore } from '../../dev/node/nodeFileStore';
+import {
+  addLidPhoto,
+  addLidPhotos,
+  answerLidItem,
+  createFullInspection,
+  createInput,
+} from './reportInputs';
+
+const PDF_TEXT = '%PDF-1.4';
+const rootDirectory = mkdtempSync(path.join(tmpdir(), 'tankside-test-'));
+
+afterAll(() => rmSync(rootDirectory, { recursive: true }));
+
+/** Stores every image of `inspection`, and prints a fixed file. */
+async function setUpReport(inspection: Inspection = answerLidItem()) {
+  const files = createNodeFileStore(mkdtempSync(path.join(rootDirectory, 'documents-')));
+  for (const imagePath of listImagePaths(inspection)) await files.writeText(imagePath, 'image');
+  const encodeImage = jest.fn(async (_uri: string, _options: ResizeOptions) => 'AAAA');
+  const printToPdf = jest.fn(async (_html: string) => {
+    await files.writeText('cache/print.pdf', PDF_TEXT);
+    return files.getUri('cache/print.pdf');
+  });
+  const services = {
+    files,
+    images: { encodeImage, resizeImage: jest.fn() },
+    printer: { printToPdf },
+  };
+  const controller = new AbortController();
+  const fractions: number[] = [];
+  const generate = (printedInspection = inspection) =>
+    generateReport(services, createInput(printedInspection, { logoPath: null }), {
+      signal: controller.signal,
+      onProgress: (fraction) => fractions.push(fraction),
+    });
+  const listPdfs = () => files.listFiles('reports');
+  return { files, encodeImage, printToPdf, controller, fractions, generate, listPdfs };
+}
+
+describe('generateReport', () => {
+  it("stores the PDF under the inspection's report directory, named for address and date", async () => {
+    const { generate } = await setUpReport();
+
+    expect((await generate()).pdfPath).toMatch(
+      /^reports\/test\/.+\/Septic-Report-12-B-Pena-Rd-3-Austin-TX-2027-01-08\.pdf$/,
+    );
+  });
+
+  it('describes what it printed', async () => {
+    const inspection = answerLidItem();
+    const { generate, printToPdf } = await setUpReport(inspection);
+
+    expect(await generate()).toMatchObject({
+      html: printToPdf.mock.calls[0][0],
+      byteCount: PDF_TEXT.length,
+      pageCount: 4,
+      contentHash: computeReportHash(inspection),
+    });
+  });
+
+  it('reports progress that rises to 1', async () => {
+    const { generate, fractions } = await setUpReport(addLidPhotos(answerLidItem(), 4));
+    await generate();
+
+    expect(fractions.map((fraction) => Math.round(fraction * 10))).toEqual([2, 4, 6, 8, 8, 10]);
+  });
+
+  it('deletes the previous PDF', async () => {
+    const { generate, listPdfs } = await setUpReport();
+    await generate();
+    const report = await generate(editRecord(answerLidItem(), 'details', { address: '5 Elm St' }));
+
+    expect(await listPdfs()).toEqual([report.pdfPath]);
+  });
+
+  it('keeps the new PDF when it deletes a file directly in the report directory', async () => {
+    const { generate, files, listPdfs } = await setUpReport();
+    await files.writeText('reports/test/stray.pdf', PDF_TEXT);
+    const report = await generate();
+
+    expect(await listPdfs()).toEqual([report.pdfPath]);
+  });
+
+  it('keeps the previous PDF when printing fails', async () => {
+    const { generate, printToPdf, listPdfs } = await setUpReport();
+    const previousReport = await generate();
+    printToPdf.mockRejectedValue(new Error('Print failed'));
+
+    await expect(generate()).rejects.toThrow('Print failed');
+    expect(await listPdfs()).toEqual([previousReport.pdfPath]);
+  });
+
+  it('rejects an empty PDF', async () => {
+    const { generate, files, printToPdf } = await setUpReport();
+    await files.writeText('cache/empty.pdf', '');
+    printToPdf.mockResolvedValue(files.getUri('cache/empty.pdf'));
+
+    await expect(generate()).rejects.toThrow('empty file');
+  });
+
+  it('does not print after an abort during encoding', async () => {
+    const { generate, encodeImage, printToPdf, controller } = await setUpReport(
+      addLidPhotos(answerLidItem(), 20),
+    );
+    encodeImage.mockImplementation(async () => {
+      controller.abort();
+      return 'AAAA';
+    });
+
+    await expect(generate()).rejects.toMatchObject({ name: 'AbortError' });
+    await new Promise(setImmediate);
+    expect(printToPdf).not.toHaveBeenCalled();
+  });
+
+  it('rejects on abort without waiting for the printer', async () => {
+    const { generate, printToPdf, controller } = await setUpReport();
+    printToPdf.mockImplementation(() => new Promise(() => controller.abort()));
+
+    await expect(generate()).rejects.toMatchObject({ name: 'AbortError' });
+  });
+
+  it('prints a placeholder for a photo whose file is missing', async () => {
+    const { generate } = await setUpReport();
+
+    expect((await generate(addLidPhoto(answerLidItem()))).html).toContain('Photo not available');
+  });
+});
+
+describe('print copies', () => {
+  it('encodes at most four images at a time', async () => {
+    const { generate, encodeImage } = await setUpReport(addLidPhotos(answerLidItem(), 20));
+    let activeCount = 0;
+    let peakCount = 0;
+    encodeImage.mockImplementation(async () => {
+      activeCount += 1;
+      peakCount = Math.max(peakCount, activeCount);
+      await new Promise(setImmediate);
+      activeCount -= 1;
+      return 'AAAA';
+    });
+    await generate();
+
+    expect(peakCount).toBe(4);
+  });
+
+  it.each([
+    [2, 1000],
+    [60, 716],
+    [300, 320],
+  ])('encodes each of %i photos once at %i px', async (photoCount, expectedEdge) => {
+    const { generate, encodeImage } = await setUpReport(addLidPhotos(answerLidItem(), photoCount));
+    await generate();
+
+    expect(encodeImage.mock.calls.map(([, options]) => options.maxEdge)).toEqual(
+      Array(photoCount).fill(expectedEdge),
+    );
+  });
+
+  it('stays within the size limit when photos compress badly', async () => {
+    const { generate, encodeImage } = await setUpReport(addLidPhotos(answerLidItem(), 60));
+    encodeImage.mockImplementation(async (_uri, { maxEdge }) => 'A'.repeat(maxEdge ** 2));
+
+    expect((await generate()).html.length * 0.75).toBeLessThan(7_000_000);
+  });
+});
+
+describe('listMissingImagePaths', () => {
+  it('lists the photos, signatures and logo that have no file', async () => {
+    const { files } = await setUpReport();
+    const { inspection, profile } = createInput(createFullInspection(2));
+    await files.writeText('inspections/test/photo-1.jpg', 'image');
+
+    expect(await listMissingImagePaths(files, inspection, profile)).toEqual([
+      'inspections/test/photo-2.jpg',
+      'inspections/test/inspector-signature.png',
+      'inspections/test/client-signature.png',
+      'profile/sample-logo.png',
+    ]);
+  });
+
+  it('ignores a photo that is left out of the report', async () => {
+    const { files } = await setUpReport();
+    const inspection = addLidPhoto(answerLidItem(), { isInReport: false });
+    const { profile } = createInput(inspection, { logoPath: null });
+
+    expect(await listMissingImagePaths(files, inspection, profile)).toEqual([]);
+  });
+});
