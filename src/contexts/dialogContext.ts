@@ -1,15 +1,19 @@
+import type Ionicons from '@expo/vector-icons/Ionicons';
+
 import { createRequiredContext } from './createRequiredContext';
 
 export interface DialogText {
   title: string;
   message: string;
   tone?: 'info' | 'warning' | 'danger' | 'success';
+  /** Defaults to the tone's icon. */
+  icon?: keyof typeof Ionicons.glyphMap;
 }
 
 export interface DialogChoice<Value> {
   label: string;
   value: Value;
-  variant?: 'primary' | 'secondary' | 'danger';
+  variant?: 'primary' | 'secondary' | 'danger' | 'dangerLink';
 }
 
 export interface Dialogs {

@@ -28,6 +28,20 @@ export function listSections(inspection: Inspection): ChecklistSection[] {
   return Array.from(itemsByTitle, ([title, items]) => ({ title, items }));
 }
 
+export function listSectionItems(inspection: Inspection, section: string): ChecklistItem[] {
+  return listApplicableItems(inspection).filter((item) => item.section === section);
+}
+
+/** Searches on from `afterItemId` and wraps around, so that an item left for later can be skipped. */
+export function findNextUnanswered(
+  inspection: Inspection,
+  afterItemId: string | undefined,
+): ChecklistItem | undefined {
+  const items = listSections(inspection).flatMap((section) => section.items);
+  const startIndex = items.findIndex((item) => item.id === afterItemId) + 1;
+  return [...items.slice(startIndex), ...items].find((item) => item.status === 'unanswered');
+}
+
 export function listItemPhotos({ photos }: Pick<Inspection, 'photos'>, itemId: string): Photo[] {
   return photos
     .filter((photo) => photo.itemId === itemId && isLiveRecord(photo))

@@ -1,4 +1,4 @@
-import { isCustomItem, listApplicableItems } from './checklist';
+import { isCustomItem, listSectionItems } from './checklist';
 import type { CodePack } from './codePack';
 import type { ChecklistItem, Inspection } from './inspection';
 import {
@@ -13,7 +13,7 @@ import {
 } from './record';
 import type { SystemType } from './systemType';
 
-type ItemAnswer = Pick<ChecklistItem, 'status' | 'note' | 'value'>;
+export type ItemAnswer = Pick<ChecklistItem, 'status' | 'note' | 'value'>;
 
 const EMPTY_ANSWER: ItemAnswer = { status: 'unanswered', note: '', value: null };
 
@@ -63,8 +63,8 @@ export function editItem(
 }
 
 export function listUnansweredItemIds(inspection: Inspection, section: string): string[] {
-  return listApplicableItems(inspection)
-    .filter((item) => item.section === section && item.status === 'unanswered')
+  return listSectionItems(inspection, section)
+    .filter((item) => item.status === 'unanswered')
     .map((item) => item.id);
 }
 

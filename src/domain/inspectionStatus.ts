@@ -36,6 +36,10 @@ export function markReportGenerated(inspection: Inspection, contentHash: string)
   return editRecord(inspection, 'report', { contentHash, sentAt: null });
 }
 
-export function markReportSent(inspection: Inspection): Inspection {
-  return editRecord(inspection, 'report', { sentAt: createTimestamp() });
+/** `contentHash` defaults to that of the latest generated report. */
+export function markReportSent(
+  inspection: Inspection,
+  contentHash = inspection.report.contentHash,
+): Inspection {
+  return editRecord(inspection, 'report', { contentHash, sentAt: createTimestamp() });
 }

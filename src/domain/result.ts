@@ -24,6 +24,11 @@ export function countAnswered({ pass, concern, fail, na }: StatusCounts): number
   return pass + concern + fail + na;
 }
 
+export function formatProgress(counts: StatusCounts): string {
+  const answeredCount = countAnswered(counts);
+  return `${answeredCount} of ${answeredCount + counts.unanswered} answered`;
+}
+
 /** The result that the items give, before any override. */
 export function computeItemResult(inspection: Inspection): OverallResult {
   const counts = countStatuses(listApplicableItems(inspection));

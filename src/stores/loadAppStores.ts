@@ -28,7 +28,12 @@ const settingsSchema = z.object({
   defaultCodePackId: z.string(),
   lastBackupAt: timestampSchema.nullable(),
 });
-const photoTargetSchema = z.object({ inspectionId: z.string(), itemId: z.string() });
+const photoTargetSchema = z.object({
+  inspectionId: z.string(),
+  itemId: z.string(),
+  /** Chosen photos that are not imported yet. Empty while the camera is open. */
+  uris: z.array(z.string()),
+});
 
 export type Settings = z.infer<typeof settingsSchema>;
 export type PhotoTarget = z.infer<typeof photoTargetSchema>;

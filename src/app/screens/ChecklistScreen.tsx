@@ -1,3 +1,75 @@
+import { useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { ChecklistProgress } from '@/components/checklist/ChecklistProgress';
+import { ChecklistSection } from '@/components/checklist/ChecklistSection';
+import { OrphanedItems } from '@/components/checklist/OrphanedItems';
+import { Screen } from '@/components/ui/Screen';
+import { UndoBar } from '@/components/ui/UndoBar';
+import { spacing } from '@/constants/theme';
+import { findNextUnanswered, listSections } from '@/domain/checklist';
+import { formatCount } from '@/domain/text';
+import { useGetInspection, useInspectionSelector } from '@/hooks/useInspection';
+import { usePassRest } from '@/hooks/usePassRest';
+
 export function ChecklistScreen() {
-  return null;
+  const sectionTitles = useInspectionSelector((inspection) =>
+    listSections(inspection).map((section) => section.title),
+  );
+  const getInspection = useGetInspection();
+  const { passedItemIds, passRest, undoPassRest, dismissUndo } = usePassRest();
+  const isMotionReduced = useReducedMotion();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const contentRef = useRef<View>(null);
+  const rowViewsRef = useRef(new Map<string, View | null>());
+  const shownItemIdRef = useRef<string>(undefined);
+
+  function registerRow(itemId: string, view: View | null): void {
+    rowViewsRef.current.set(itemId, view);
+  }
+
+  function showNextUnanswered(): void {
+    const item = findNextUnanswered(getInspection(), shownItemIdRef.current);
+    if (!item || !contentRef.current) return;
+    shownItemIdRef.current = item.id;
+    rowViewsRef.current
+      .get(item.id)
+      ?.measureLayout(contentRef.current, (_x, y) =>
+        scrollRef.current?.scrollTo({ y: y - spacing.sm, animated: !isMotionReduced }),
+      );
+  }
+
+  return (
+    <Screen
+      scrollRef={scrollRef}
+      header={<ChecklistProgress onNextUnanswered={showNextUnanswered} />}
+      footer={
+        passedItemIds.length > 0 && (
+          <UndoBar
+            message={`${formatCount(passedItemIds.length, 'item')} passed`}
+            onUndo={undoPassRest}
+            onDismiss={dismissUndo}
+          />
+        )
+      }
+    >
+      <View ref={contentRef} collapsable={false} style={styles.content}>
+        {sectionTitles.map((title) => (
+          <ChecklistSection
+            key={title}
+            title={title}
+            onPassRest={passRest}
+            onRowRef={registerRow}
+          />
+        ))}
+        <OrphanedItems />
+      </View>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, marginTop: -spacing.md },
+});

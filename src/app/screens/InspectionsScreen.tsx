@@ -17,6 +17,7 @@ import { filterSummaries, searchSummaries, type InspectionFilter } from '@/domai
 import type { InspectionSummary } from '@/domain/inspectionSummary';
 import { useInspectionCreation } from '@/hooks/useInspectionCreation';
 import { useLayout } from '@/hooks/useLayout';
+import { usePhotoRecovery } from '@/hooks/usePhotoRecovery';
 
 function renderCard({ item }: { item: InspectionSummary }) {
   return (
@@ -32,6 +33,7 @@ export function InspectionsScreen() {
   const company = useStore(profile, (state) => state?.company);
   const { openNewInspection } = useInspectionCreation();
   const { isWide } = useLayout();
+  usePhotoRecovery();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<InspectionFilter>('all');
   const filteredSummaries = filterSummaries(summaries, filter, getToday());

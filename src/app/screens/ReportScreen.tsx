@@ -1,3 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { NextServiceCard } from '@/components/report/NextServiceCard';
+import { ReadinessList } from '@/components/report/ReadinessList';
+import { ResultCard } from '@/components/report/ResultCard';
+import { SignatureTile } from '@/components/report/SignatureTile';
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { SectionHeading } from '@/components/ui/SectionHeading';
+import { spacing } from '@/constants/theme';
+import { useServices } from '@/contexts/appContexts';
+import { useDialogs } from '@/contexts/dialogContext';
+import { listReportWarnings } from '@/domain/reportWarnings';
+import { useExclusiveTask } from '@/hooks/useExclusiveTask';
+import { useInspection } from '@/hooks/useInspection';
+import { useLayout } from '@/hooks/useLayout';
+import { useProfile } from '@/hooks/useProfile';
+import { listMissingImagePaths } from '@/services/report/generateReport';
+
 export function ReportScreen() {
-  return null;
+  const navigation = useNavigation();
+  const inspection = useInspection();
+  const { files } = useServices();
+  const profile = useProfile();
+  const { askConfirmation } = useDialogs();
+  const { runTask } = useExclusiveTask();
+  const { fontScale } = useLayout();
+
+  async function confirmAndGenerate(): Promise<void> {
+    const missingPaths = await listMissingImagePaths(files, inspection, profile);
+    const warnings = listReportWarnings(inspection, missingPaths.length);
+    const isConfirmed =
+      warnings.length === 0 ||
+      (await askConfirmation({
+        tone: 'warning',
+        title: 'This report is not finished',
+        message: warnings.join('\n\n'),
+        confirmLabel: 'Generate anyway',
+        cancelLabel: 'Go back',
+      }));
+    if (isConfirmed) navigation.navigate('ReportPreview', { inspectionId: inspection.id });
+  }
+
+  return (
+    <Screen
+      footer={
+        <Button
+          icon="document-text-outline"
+          label="Generate PDF"
+          onPress={() => runTask(confirmAndGenerate)}
+        />
+      }
+    >
+      <ResultCard inspection={inspection} />
+      <ReadinessList inspection={inspection} />
+      {/* Above the signatures, since changing it outdates the client's. */}
+      <NextServiceCard inspection={inspection} />
+      <SectionHeading title="Signatures" />
+      <View style={[styles.signatures, fontScale <= 1.5 && styles.sideBySide]}>
+        <SignatureTile inspection={inspection} signer="inspector" />
+        <SignatureTile inspection={inspection} signer="client" />
+      </View>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  signatures: { gap: spacing.md },
+  sideBySide: { flexDirection: 'row' },
+});

@@ -1,16 +1,60 @@
-import { Header, HEADER_MAX_FONT_SCALE } from '@/components/ui/Header';
-import { StatusBadge } from '@/components/ui/StatusBadge';
-import { computeOverallResult } from '@/domain/result';
-import { useInspectionSelector } from '@/hooks/useInspection';
+import { StyleSheet, View } from 'react-native';
 
-export function InspectionHeader() {
-  const details = useInspectionSelector((inspection) => inspection.details);
+import { HEADER_MAX_FONT_SCALE, HeaderFrame } from '@/components/ui/Header';
+import { IconButton } from '@/components/ui/IconButton';
+import { StatusBadge } from '@/components/ui/StatusBadge';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
+import { useInspectionId } from '@/contexts/appContexts';
+import { computeOverallResult, STATUS_LABELS } from '@/domain/result';
+import { SYSTEM_TYPE_LABELS } from '@/domain/systemType';
+import { splitAddress } from '@/domain/text';
+import { useInspectionSelector } from '@/hooks/useInspection';
+import { useInspectionMenu } from '@/hooks/useInspectionMenu';
+import { useLayout } from '@/hooks/useLayout';
+
+function ResultBadge() {
   const result = useInspectionSelector(computeOverallResult);
   return (
-    <Header
-      kind="pushed"
-      title={details.address}
-      trailing={<StatusBadge status={result} maxFontScale={HEADER_MAX_FONT_SCALE} />}
-    />
+    <View accessible role="status" aria-label={`Overall result: ${STATUS_LABELS[result]}`}>
+      <StatusBadge status={result} maxFontScale={HEADER_MAX_FONT_SCALE} />
+    </View>
   );
 }
+
+export function InspectionHeader() {
+  const id = useInspectionId();
+  const details = useInspectionSelector((inspection) => inspection.details);
+  const openMenu = useInspectionMenu();
+  const { isCompact } = useLayout();
+  const textProps = { numberOfLines: 2, maxFontSizeMultiplier: HEADER_MAX_FONT_SCALE };
+  return (
+    <HeaderFrame kind="pushed">
+      <View style={styles.titles}>
+        <Text role="heading" variant="cardTitle" {...textProps}>
+          {splitAddress(details.address).street}
+        </Text>
+        {isCompact ? (
+          <ResultBadge />
+        ) : (
+          <Text variant="secondary" color="textSecondary" {...textProps}>
+            {SYSTEM_TYPE_LABELS[details.systemType]} · {details.codePackName}
+          </Text>
+        )}
+      </View>
+      {!isCompact && <ResultBadge />}
+      <View style={styles.menuButton}>
+        <IconButton
+          icon="ellipsis-vertical"
+          label="Inspection options"
+          onPress={() => openMenu({ id, ...details })}
+        />
+      </View>
+    </HeaderFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  titles: { flex: 1, alignItems: 'flex-start', gap: 2 },
+  menuButton: { marginLeft: -spacing.md, marginRight: -spacing.lg },
+});

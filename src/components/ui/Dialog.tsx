@@ -17,7 +17,7 @@ interface DialogProps extends DialogText {
 }
 
 /** An overlay rather than a native modal, so that iOS can present the camera or mail right after. */
-export function Dialog({ title, message, tone = 'info', onDismiss, children }: DialogProps) {
+export function Dialog({ title, message, tone = 'info', icon, onDismiss, children }: DialogProps) {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
 
@@ -48,7 +48,7 @@ export function Dialog({ title, message, tone = 'info', onDismiss, children }: D
           onAccessibilityEscape={onDismiss}
           style={[styles.dialog, { backgroundColor: theme.colors.surface }]}
         >
-          <IconDisc name={TONE_ICONS[tone]} size={60} colors={getToneColors(theme, tone)} />
+          <IconDisc name={icon ?? TONE_ICONS[tone]} size={60} colors={getToneColors(theme, tone)} />
           <Text variant="heading" role="heading" isCentered>
             {title}
           </Text>

@@ -1,13 +1,18 @@
 import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { DialogContext, type Dialogs, type DialogText } from '@/contexts/dialogContext';
+import {
+  DialogContext,
+  type DialogChoice,
+  type Dialogs,
+  type DialogText,
+} from '@/contexts/dialogContext';
 
 import { Button } from './Button';
 import { Dialog } from './Dialog';
 
 interface OpenDialog extends DialogText {
-  buttons: { label: string; variant?: 'primary' | 'secondary' | 'danger'; onPress(): void }[];
+  buttons: (DialogChoice<unknown> & { onPress(): void })[];
   cancelLabel: string;
   onCancel(): void;
 }

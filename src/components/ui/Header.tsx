@@ -14,16 +14,20 @@ import { Text } from './Text';
 /** The header does not scroll, so its text grows less, to leave room for the content. */
 export const HEADER_MAX_FONT_SCALE = 1.3;
 
-interface HeaderProps {
-  title: string;
-  subtitle?: string;
+interface HeaderFrameProps {
   /** `root`: a tab. `pushed`: has Back. `sheet`: a page sheet. `fullScreen`: a covering modal. */
   kind: 'root' | 'pushed' | 'sheet' | 'fullScreen';
+  children: ReactNode;
+}
+
+interface HeaderProps extends Pick<HeaderFrameProps, 'kind'> {
+  title: string;
+  subtitle?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
 }
 
-export function Header({ title, subtitle, kind, leading, trailing }: HeaderProps) {
+export function HeaderFrame({ kind, children }: HeaderFrameProps) {
   const { colors } = useTheme();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
@@ -42,32 +46,40 @@ export function Header({ title, subtitle, kind, leading, trailing }: HeaderProps
               />
             </View>
           )}
-          {leading}
-          <View style={styles.titles}>
-            <Text
-              role="heading"
-              variant={kind === 'root' ? 'title' : 'heading'}
-              numberOfLines={2}
-              maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
-            >
-              {title}
-            </Text>
-            {subtitle ? (
-              <Text
-                variant="secondary"
-                color="textSecondary"
-                numberOfLines={2}
-                maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
-              >
-                {subtitle}
-              </Text>
-            ) : null}
-          </View>
-          {trailing}
+          {children}
         </Row>
       </View>
       <SaveFailureBanner />
     </View>
+  );
+}
+
+export function Header({ title, subtitle, kind, leading, trailing }: HeaderProps) {
+  return (
+    <HeaderFrame kind={kind}>
+      {leading}
+      <View style={styles.titles}>
+        <Text
+          role="heading"
+          variant={kind === 'root' ? 'title' : 'heading'}
+          numberOfLines={2}
+          maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+        >
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text
+            variant="secondary"
+            color="textSecondary"
+            numberOfLines={2}
+            maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+          >
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {trailing}
+    </HeaderFrame>
   );
 }
 

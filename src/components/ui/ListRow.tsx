@@ -10,7 +10,10 @@ import { IconDisc } from './IconDisc';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
-export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'aria-expanded'> {
+export interface ListRowProps extends Pick<
+  TouchableProps,
+  'role' | 'aria-checked' | 'aria-expanded'
+> {
   title: string;
   subtitle?: string;
   icon?: IconName;

@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { HEADER_MAX_FONT_SCALE } from '@/components/ui/Header';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
+import { StatusMeter } from '@/components/ui/StatusMeter';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { sizes, spacing } from '@/constants/theme';
+import { useInspectionId } from '@/contexts/appContexts';
+import { listApplicableItems } from '@/domain/checklist';
+import { countStatuses, formatProgress } from '@/domain/result';
+import { useInspectionSelector } from '@/hooks/useInspection';
+import { useTheme } from '@/hooks/useTheme';
+
+export function ChecklistProgress({ onNextUnanswered }: { onNextUnanswered(): void }) {
+  const navigation = useNavigation();
+  const inspectionId = useInspectionId();
+  const { colors } = useTheme();
+  const counts = useInspectionSelector((inspection) =>
+    countStatuses(listApplicableItems(inspection)),
+  );
+  const isComplete = counts.unanswered === 0;
+  const actionLabel = isComplete ? 'Sign and send' : 'Next unanswered';
+  const openReport = () => navigation.navigate('Inspection', { inspectionId, screen: 'Report' });
+  return (
+    <View style={{ backgroundColor: colors.surface }}>
+      <View style={styles.column}>
+        <Row isSpread>
+          <Text variant="label" maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
+            {formatProgress(counts)}
+          </Text>
+          <Touchable
+            label={actionLabel}
+            onPress={isComplete ? openReport : () => onNextUnanswered()}
+            style={styles.action}
+          >
+            <Text variant="label" color="link" maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
+              {actionLabel}
+            </Text>
+            <Icon
+              name={isComplete ? 'arrow-forward' : 'arrow-down'}
+              color={colors.link}
+              size={18}
+            />
+          </Touchable>
+        </Row>
+        <View style={styles.meter}>
+          <StatusMeter counts={counts} />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: {
+    width: '100%',
+    maxWidth: sizes.contentWidth,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md,
+  },
+  action: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  meter: { marginTop: -spacing.xs, pointerEvents: 'none' },
+});

@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
+import { SectionHeading } from '@/components/ui/SectionHeading';
+import { sizes, spacing } from '@/constants/theme';
+import { useInspectionId } from '@/contexts/appContexts';
+import { listSectionItems } from '@/domain/checklist';
+import { countAnswered, countStatuses } from '@/domain/result';
+import { useInspectionSelector } from '@/hooks/useInspection';
+
+import { ChecklistRow } from './ChecklistRow';
+
+interface ChecklistSectionProps {
+  title: string;
+  onPassRest(section: string): void;
+  onRowRef(itemId: string, view: View | null): void;
+}
+
+function SectionProgress({ title, onPassRest }: Omit<ChecklistSectionProps, 'onRowRef'>) {
+  const counts = useInspectionSelector((inspection) =>
+    countStatuses(listSectionItems(inspection, title)),
+  );
+  const answeredCount = countAnswered(counts);
+  return (
+    <View style={styles.heading}>
+      <SectionHeading
+        title={title}
+        detail={`${answeredCount} of ${answeredCount + counts.unanswered}`}
+        trailing={
+          counts.unanswered > 0 && (
+            <Chip
+              isAccented
+              label="Pass the rest"
+              accessibilityLabel={`Pass the rest: ${title}`}
+              onPress={() => onPassRest(title)}
+            />
+          )
+        }
+      />
+    </View>
+  );
+}
+
+export function ChecklistSection({ title, onPassRest, onRowRef }: ChecklistSectionProps) {
+  const navigation = useNavigation();
+  const inspectionId = useInspectionId();
+  const itemIds = useInspectionSelector((inspection) =>
+    listSectionItems(inspection, title).map((item) => item.id),
+  );
+  return (
+    <>
+      <SectionProgress title={title} onPassRest={onPassRest} />
+      {itemIds.map((itemId) => (
+        <View key={itemId} collapsable={false} ref={(view) => onRowRef(itemId, view)}>
+          <ChecklistRow itemId={itemId} />
+        </View>
+      ))}
+      <Button
+        variant="link"
+        icon="add"
+        label="Add item"
+        accessibilityLabel={`Add item: ${title}`}
+        onPress={() => navigation.navigate('CustomItem', { inspectionId, section: title })}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The rows below must not move when "Pass the rest" goes.
+  heading: { minHeight: sizes.touchTarget + spacing.sm, justifyContent: 'center' },
+});

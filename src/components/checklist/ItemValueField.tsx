@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Input } from '@/components/ui/Input';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { parseNumberInput, type NumberRules } from '@/domain/numberInput';
+
+const VALUE_RULES: NumberRules = { maxDecimalPlaces: 2, min: 0, max: 99_999 };
+
+interface ItemValueFieldProps {
+  itemLabel: string;
+  unit: string;
+  value: number | null;
+  onChange(value: number | null): void;
+}
+
+function parseValue(text: string): { value?: number; error?: string } {
+  return text.trim() === '' ? {} : parseNumberInput(text, VALUE_RULES);
+}
+
+/** Text that is not a number stores no value, so that an earlier reading never prints instead. */
+export function ItemValueField({ itemLabel, unit, value, onChange }: ItemValueFieldProps) {
+  const [typedText, setTypedText] = useState<string | null>(null);
+  const { error } = parseValue(typedText ?? '');
+  return (
+    <>
+      <Row gap="md">
+        <Input
+          label={`Reading in ${unit}: ${itemLabel}`}
+          placeholder="Reading"
+          inputMode="decimal"
+          value={typedText ?? value?.toString() ?? ''}
+          isInvalid={error !== undefined}
+          onChangeText={(text) => {
+            setTypedText(text);
+            onChange(parseValue(text).value ?? null);
+          }}
+          onBlur={() => setTypedText(error ? typedText : null)}
+          style={styles.input}
+        />
+        <Text variant="bodyStrong" color="textSecondary">
+          {unit}
+        </Text>
+      </Row>
+      {error ? (
+        <Text variant="label" color="danger" role="alert">
+          {error}
+        </Text>
+      ) : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { width: '60%', maxWidth: 200 },
+});

@@ -1,0 +1,26 @@
+import { StyleSheet, View } from 'react-native';
+
+import { MAX_NOTE_LENGTH } from '@/constants/limits';
+import { spacing } from '@/constants/theme';
+import { formatCount } from '@/domain/text';
+
+import { Input, type InputProps } from './Input';
+import { Text } from './Text';
+
+/** A plain multiline field, so that keyboard dictation works. It grows with its text. */
+export function NoteInput(props: InputProps & { value: string }) {
+  return (
+    <View style={styles.container}>
+      <Input multiline scrollEnabled={false} maxLength={MAX_NOTE_LENGTH} {...props} />
+      {props.value.length >= MAX_NOTE_LENGTH && (
+        <Text variant="label" color="danger" role="alert">
+          This note is full. It holds up to {formatCount(MAX_NOTE_LENGTH, 'character')}.
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.xs },
+});
