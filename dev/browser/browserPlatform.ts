@@ -1,12 +1,18 @@
 import { randomUUID } from 'expo-crypto';
 
+import { createRegistry } from '@/services/registry/createRegistry';
+
+import { createFflateArchiver } from '../archive/createFflateArchiver';
 import { fakeBilling } from '../billing/fakeBilling';
+import { createDevCloudSync } from '../cloud/createDevCloudSync';
+import { devNetwork } from '../cloud/devNetwork';
 import type { DevPlatform } from '../devPlatform';
 import { openDevPanel } from '../panel/DevPanelHandle';
 import { getDevSetting, setDevSettings } from '../settings/devSettings';
 import { loadBlobs } from './blobStore';
 import { browserCamera } from './browserCamera';
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { browserDocumentPicker } from './browserDocumentPicker';
 import { browserFileStore } from './browserFileStore';
 import { BrowserHtmlPreview } from './BrowserHtmlPreview';
 import { browserImageProcessor } from './browserImageProcessor';
@@ -45,6 +51,11 @@ export async function createPlatform(): Promise<DevPlatform> {
       location: browserLocator,
       haptics: { playSelection() {}, playSuccess() {} },
       billing: fakeBilling,
+      cloudSync: createDevCloudSync(browserFileStore),
+      network: devNetwork,
+      archiver: createFflateArchiver(browserFileStore),
+      documents: browserDocumentPicker,
+      registry: createRegistry(process.env.EXPO_PUBLIC_API_URL),
       views: {
         SignaturePad: BrowserSignaturePad,
         HtmlPreview: BrowserHtmlPreview,

@@ -24,6 +24,7 @@ export const DEV_SETTING_DEFINITIONS = {
   disk: { label: 'Disk', options: ['works', 'full'] },
   printer: { label: 'PDF printing', options: ['works', 'slow', 'fails'] },
   mail: { label: 'Mail', options: ['works', 'unknownOutcome', 'noAccount', 'fails'] },
+  zip: { label: 'Backup zip', options: ['works', 'slow', 'fails'] },
   sharing: { label: 'Share and save', options: ['works', 'cancelled', 'fails'] },
   store: {
     label: 'App store',
@@ -34,6 +35,20 @@ export const DEV_SETTING_DEFINITIONS = {
     options: ['none', 'pending', 'purchased', 'revoked'],
   },
   sampleUnlock: { label: 'Sample inspections come', options: ['unlocked', 'locked'] },
+  network: { label: 'Network, for sync', options: ['online', 'offline'] },
+  cloud: {
+    label: 'Cloud',
+    options: [
+      'works',
+      'signedOut',
+      'signInCancelled',
+      'full',
+      'slow',
+      'fails',
+      'photosDelayed',
+      'unreadableFiles',
+    ],
+  },
   textScale: {
     label: 'Text size',
     options: ['1', '1.3', '1.5', '2'],

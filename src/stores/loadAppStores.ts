@@ -23,6 +23,7 @@ import { loadPersistedValue, type PersistedValue } from './persistence/persisted
 import { loadRecordKeys, type RecordKeys } from './persistence/recordKeys';
 import { createStorage, type Storage } from './persistence/storage';
 import { queueImageCleanup } from './queueImageCleanup';
+import { loadSyncController, type SyncController } from './sync/syncController';
 
 const settingsSchema = z.object({
   defaultCodePackId: z.string(),
@@ -45,6 +46,7 @@ export interface AppStores {
   inspections: InspectionStore;
   codePacks: CodePackStore;
   entitlement: EntitlementStore;
+  sync: SyncController;
   profile: PersistedValue<Profile | null>;
   savedNotes: PersistedValue<SavedNote[]>;
   settings: PersistedValue<Settings>;
@@ -56,7 +58,9 @@ export interface AppStores {
 export async function loadAppStores({
   keyValueStore,
   files,
-}: Pick<Services, 'keyValueStore' | 'files'>): Promise<AppStores> {
+  cloudSync,
+  createId,
+}: Pick<Services, 'keyValueStore' | 'files' | 'cloudSync' | 'createId'>): Promise<AppStores> {
   const storage = createStorage(keyValueStore);
   const [keys, storedKeys] = await Promise.all([
     loadRecordKeys(storage),
@@ -99,15 +103,14 @@ export async function loadAppStores({
     ),
   );
 
+  const inspections = createInspectionStore({ storage, keys, files, index });
+  const recordStores = { storage, index, inspections, codePacks, profile, savedNotes };
+
   return {
-    storage,
+    ...recordStores,
     keys,
-    index,
-    inspections: createInspectionStore({ storage, keys, files, index }),
-    codePacks,
+    sync: await loadSyncController(recordStores, keys, { cloudSync, files, createId }),
     entitlement: await loadEntitlementStore(storage),
-    profile,
-    savedNotes,
     settings,
     photoTarget,
   };

@@ -1,13 +1,16 @@
 import { Buffer } from 'node:buffer';
 import { randomUUID } from 'node:crypto';
 
+import { createFflateArchiver } from '../../dev/archive/createFflateArchiver';
 import { createFakeBilling } from './fakeBilling';
 import { createMemoryFileStore } from './memoryFileStore';
 import { createMemoryKeyValueStore } from './memoryKeyValueStore';
+import { createSimulatedCloudSync, createTestNetwork } from './simulatedCloud';
 
 /** In-memory services that succeed. A test changes an outcome with `mockResolvedValue`. */
 export function createTestServices() {
   const files = createMemoryFileStore();
+  const network = createTestNetwork();
 
   function writeTemporaryFile(bytes: Buffer) {
     const uri = `file:///cache/${randomUUID()}`;
@@ -46,6 +49,11 @@ export function createTestServices() {
     },
     haptics: { playSelection: jest.fn(), playSuccess: jest.fn() },
     billing: createFakeBilling(),
+    cloudSync: createSimulatedCloudSync({ files, network }),
+    network,
+    archiver: createFflateArchiver(files),
+    documents: { pickDocument: jest.fn(async () => null) },
+    registry: null,
     createId: () => randomUUID(),
     openSystemSettings: jest.fn(async () => {}),
   };
