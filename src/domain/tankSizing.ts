@@ -2,7 +2,7 @@ import type { CodePack } from './codePack';
 import { formatNumber, type NumberRules } from './numberInput';
 import { formatCount } from './text';
 
-export const BEDROOM_RULES: NumberRules = { maxDecimalPlaces: 0, max: 99 };
+export const BEDROOM_RULES: NumberRules = { maxDecimalPlaces: 0, min: 0, max: 99 };
 export const DAILY_FLOW_RULES: NumberRules = {
   maxDecimalPlaces: 2,
   max: 100_000,

@@ -219,6 +219,16 @@ describe('manual entry', () => {
   });
 });
 
+test('a position is removed after confirmation', async () => {
+  const { readPosition } = await renderSite();
+  await pressButton('Capture GPS');
+
+  await pressButton('Remove position');
+  await pressButton('Remove');
+
+  expect(await readPosition()).toBeNull();
+});
+
 test('general notes are stored as they are typed', async () => {
   const { readInspection } = await renderSite();
 

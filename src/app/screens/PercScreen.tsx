@@ -54,7 +54,7 @@ export function PercScreen() {
         <EmptyState
           icon="water-outline"
           title="No readings yet"
-          message="Add the minutes and the drop for each test hole. Skip this if the job has no perc test."
+          message="If this job has a perc test, add the minutes and the drop for each hole."
         />
       )}
       {readings.map((reading) => (

@@ -42,7 +42,7 @@ export function ReferenceScreen() {
   );
   return (
     <Screen header={<Header kind="root" title="Reference" trailing={packSelector} />}>
-      <SegmentedControl options={TOPICS} value={topic} onChange={setTopic} />
+      <SegmentedControl options={TOPICS} value={topic} onChange={(value) => setTopic(value)} />
       {TOPICS.map(({ value, Panel }) => (
         // A hidden panel stays mounted, so it keeps what was entered.
         <View key={value} style={[styles.panel, value !== topic && styles.hidden]}>

@@ -8,17 +8,25 @@ import { useLayout } from '@/hooks/useLayout';
 
 interface InputRowProps {
   label: string;
+  unit?: string;
   error?: string;
   children: ReactNode;
 }
 
 /** A calculator's label beside its control, or above it when there is no room. */
-export function InputRow({ label, error, children }: InputRowProps) {
+export function InputRow({ label, unit, error, children }: InputRowProps) {
   const { isCompact } = useLayout();
   return (
     <View style={styles.field}>
       <Row isSpread canWrap>
-        <Text variant="bodyStrong">{label}</Text>
+        <View>
+          <Text variant="bodyStrong">{label}</Text>
+          {unit ? (
+            <Text variant="secondary" color="textSecondary">
+              {unit}
+            </Text>
+          ) : null}
+        </View>
         <View style={{ width: isCompact ? '100%' : '60%' }}>{children}</View>
       </Row>
       {error ? (

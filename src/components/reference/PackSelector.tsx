@@ -23,7 +23,7 @@ export function PackSelector({ packs, activePack, onChange }: PackSelectorProps)
   async function choosePack(): Promise<void> {
     const packId = await askChoice({
       title: 'Choose a code pack',
-      message: 'This changes the reference tables only. Your default pack is set in Settings.',
+      message: 'For these tables only. Your default stays the same.',
       choices: packs.map((pack) => ({
         ...toPackOption(pack),
         variant: pack.id === activePack.id ? 'primary' : 'secondary',

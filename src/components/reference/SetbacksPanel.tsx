@@ -49,7 +49,7 @@ export function SetbacksPanel({ pack }: { pack: CodePack }) {
         ))}
       </ListGroup>
       <Text variant="secondary" color="textSecondary">
-        A feature that is not listed here may still have a setback.
+        A setback may apply even if it is not listed.
       </Text>
       <SourceCard title="Source" source={pack.sources.setbacks} />
     </>

@@ -25,14 +25,9 @@ export function TankSizingPanel({ pack }: { pack: CodePack }) {
   const bedroomCount = bedrooms?.value ?? 0;
   const hasError = bedrooms?.error !== undefined || flow?.error !== undefined;
   const tankSize =
-    (bedrooms || flow) && !hasError
-      ? computeTankSize(pack, { bedrooms: bedrooms?.value, dailyFlowGpd: flow?.value })
+    (bedroomCount > 0 || flow) && !hasError
+      ? computeTankSize(pack, { bedrooms: bedroomCount || null, dailyFlowGpd: flow?.value })
       : null;
-
-  function stepBedrooms(step: number): void {
-    const nextCount = bedroomCount + step;
-    setBedroomsText(nextCount === 0 ? '' : String(nextCount));
-  }
 
   return (
     <>
@@ -42,11 +37,11 @@ export function TankSizingPanel({ pack }: { pack: CodePack }) {
             quantityName="bedrooms"
             canDecrease={bedroomCount > 0}
             canIncrease={bedroomCount < BEDROOM_RULES.max}
-            onStep={stepBedrooms}
+            onStep={(step) => setBedroomsText(String(bedroomCount + step))}
           >
             <Input
               label="Bedrooms"
-              placeholder="–"
+              placeholder="0"
               inputMode="numeric"
               returnKeyType="done"
               selectTextOnFocus
@@ -57,10 +52,10 @@ export function TankSizingPanel({ pack }: { pack: CodePack }) {
             />
           </Stepper>
         </InputRow>
-        <InputRow label="Daily flow" error={flow?.error}>
+        <InputRow label="Daily flow" unit="gal/day" error={flow?.error}>
           <Input
             label="Daily flow in gallons"
-            placeholder="gal/day, optional"
+            placeholder="Optional"
             inputMode="decimal"
             returnKeyType="done"
             value={flowText}

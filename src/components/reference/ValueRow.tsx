@@ -42,6 +42,11 @@ export function ValueRow({ title, subtitle, value, isMuted = false }: ValueRowPr
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: sizes.button, alignContent: 'center', paddingVertical: spacing.md },
+  row: {
+    columnGap: spacing.lg,
+    minHeight: sizes.button,
+    alignContent: 'center',
+    paddingVertical: spacing.md,
+  },
   text: { flexGrow: 1, flexShrink: 1, gap: 2 },
 });

@@ -1,40 +1,48 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { IconDisc } from '@/components/ui/IconDisc';
 import { Row } from '@/components/ui/Row';
-import { Text } from '@/components/ui/Text';
-import { brandColors } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
+import { useDialogs } from '@/contexts/dialogContext';
 import { hasPoorAccuracy } from '@/domain/coordinates';
+import { editRecord } from '@/domain/inspectionEdits';
 import { useGpsCapture } from '@/hooks/useGpsCapture';
-import { useInspectionSelector } from '@/hooks/useInspection';
-import { CAPTURE_TIMEOUT_MS } from '@/services/location/capturePosition';
+import { useEditInspection, useInspectionSelector } from '@/hooks/useInspection';
 
 import { CaptureFailureBanner } from './CaptureFailureBanner';
+import { CaptureProgress } from './CaptureProgress';
 import { PositionSummary } from './PositionSummary';
+import { SiteCardHeading } from './SiteCardHeading';
 
 export function GpsCard() {
   const position = useInspectionSelector(({ gps }) => gps.position);
+  const editInspection = useEditInspection();
+  const { askConfirmation } = useDialogs();
   const { isCapturing, failure, startCapture, cancelCapture, openManualEntry } = useGpsCapture();
   const isImprecise = position !== null && hasPoorAccuracy(position);
   const shouldRetry = failure !== null || isImprecise;
   const captureLabel = position ? 'Capture again' : 'Capture GPS';
 
+  async function confirmRemoval(): Promise<void> {
+    const isConfirmed = await askConfirmation({
+      tone: 'danger',
+      title: 'Remove this position?',
+      message: 'The report will have no GPS coordinates until you add them again.',
+      confirmLabel: 'Remove',
+    });
+    if (isConfirmed)
+      editInspection((inspection) => editRecord(inspection, 'gps', { position: null }));
+  }
+
   return (
     <Card isAccented>
-      <Row gap="md">
-        <IconDisc name="location-outline" />
-        <View style={styles.text}>
-          <Text variant="cardTitle" role="heading">
-            GPS position
-          </Text>
-          <Text variant="secondary" color="textSecondary">
-            {position ? 'Prints on the report' : 'Stand at the tank and capture it'}
-          </Text>
-        </View>
-      </Row>
+      <SiteCardHeading
+        icon="location-outline"
+        title="GPS position"
+        subtitle={position ? 'Prints on the report' : 'Stand at the tank and capture it'}
+      />
       {position && <PositionSummary position={position} />}
       {failure && <CaptureFailureBanner failure={failure} />}
       {isImprecise && !failure && !isCapturing && (
@@ -46,21 +54,7 @@ export function GpsCard() {
       )}
       {isCapturing ? (
         <>
-          <Row
-            gap="md"
-            accessible
-            role="progressbar"
-            aria-label="Finding your position"
-            aria-live="polite"
-          >
-            <ActivityIndicator color={brandColors.orange} style={styles.spinner} />
-            <View style={styles.text}>
-              <Text variant="bodyStrong">Finding your position…</Text>
-              <Text variant="secondary" color="textSecondary">
-                This can take up to {CAPTURE_TIMEOUT_MS / 1000} seconds.
-              </Text>
-            </View>
-          </Row>
+          <CaptureProgress />
           <Button variant="secondary" label="Cancel" onPress={cancelCapture} />
         </>
       ) : (
@@ -71,18 +65,25 @@ export function GpsCard() {
           onPress={startCapture}
         />
       )}
-      <Button
-        variant="link"
-        label={position ? 'Edit manually' : 'Enter manually'}
-        onPress={openManualEntry}
-        style={styles.link}
-      />
+      <Row canWrap style={styles.links}>
+        <Button
+          variant="link"
+          label={position ? 'Edit manually' : 'Enter manually'}
+          onPress={openManualEntry}
+        />
+        {position && !isCapturing && (
+          <Button
+            variant="dangerLink"
+            label="Remove"
+            accessibilityLabel="Remove position"
+            onPress={confirmRemoval}
+          />
+        )}
+      </Row>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  text: { flex: 1, gap: 2 },
-  spinner: { width: 44, height: 44 },
-  link: { marginVertical: -8 },
+  links: { justifyContent: 'space-around', marginVertical: -spacing.sm },
 });

@@ -1,12 +1,14 @@
 import { StyleSheet } from 'react-native';
 
+import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
-import { Field } from '@/components/ui/Field';
 import { Input } from '@/components/ui/Input';
 import { MAX_NOTE_LENGTH } from '@/constants/limits';
 import { editRecord } from '@/domain/inspectionEdits';
 import { formatNumber } from '@/domain/numberInput';
 import { useEditInspection, useInspectionSelector } from '@/hooks/useInspection';
+
+import { SiteCardHeading } from './SiteCardHeading';
 
 const LIMIT_MESSAGE = `Notes hold ${formatNumber(MAX_NOTE_LENGTH)} characters, and these are full.`;
 
@@ -15,23 +17,23 @@ export function SiteNotesCard() {
   const editInspection = useEditInspection();
   return (
     <Card>
-      <Field
+      <SiteCardHeading
+        icon="create-outline"
+        title="General notes"
+        subtitle="Saved as you type, and printed"
+      />
+      <Input
         label="General notes"
-        hint="Saved as you type, and printed in the report."
-        error={notes.length >= MAX_NOTE_LENGTH ? LIMIT_MESSAGE : undefined}
-      >
-        <Input
-          label="General notes"
-          placeholder="Access, ground conditions, who was present"
-          multiline
-          maxLength={MAX_NOTE_LENGTH}
-          value={notes}
-          onChangeText={(text) =>
-            editInspection((inspection) => editRecord(inspection, 'siteNotes', { text }))
-          }
-          style={styles.input}
-        />
-      </Field>
+        placeholder="Access, ground conditions…"
+        multiline
+        maxLength={MAX_NOTE_LENGTH}
+        value={notes}
+        onChangeText={(text) =>
+          editInspection((inspection) => editRecord(inspection, 'siteNotes', { text }))
+        }
+        style={styles.input}
+      />
+      {notes.length >= MAX_NOTE_LENGTH && <Banner tone="warning" title={LIMIT_MESSAGE} />}
     </Card>
   );
 }
