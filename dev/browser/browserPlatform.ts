@@ -22,7 +22,7 @@ import { browserPrinter } from './browserPrinter';
 import { browserSharer } from './browserSharer';
 import { BrowserSignaturePad } from './BrowserSignaturePad';
 import { browserMailer, MailComposer } from './MailComposer';
-import { simulateNotch, simulateTextScale } from './simulateDisplay';
+import { keepFocusWhileScrolling, simulateNotch, simulateTextScale } from './simulatePhone';
 
 /** The parameters leave the URL, so that a reload does not load the sample data again. */
 async function applyUrlSettings(): Promise<void> {
@@ -36,6 +36,7 @@ export async function createPlatform(): Promise<DevPlatform> {
   Object.assign(window, { setDevSettings });
   simulateTextScale(Number(getDevSetting('textScale')));
   if (getDevSetting('safeArea') === 'notch') simulateNotch();
+  keepFocusWhileScrolling();
   await loadBlobs();
 
   return {

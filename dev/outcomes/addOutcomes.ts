@@ -1,5 +1,6 @@
 import type { Services } from '@/services/services';
 
+import { addArchiverOutcomes } from './backupOutcomes';
 import { addCameraOutcomes } from './cameraOutcomes';
 import { addFileOutcomes, addKeyValueOutcomes } from './diskOutcomes';
 import { addLocationOutcomes } from './locationOutcomes';
@@ -15,6 +16,7 @@ export function addOutcomes(services: Services): Services {
     location: addLocationOutcomes(services.location),
     printer: addPrinterOutcomes(services.printer),
     mailer: addMailOutcomes(services.mailer),
+    archiver: addArchiverOutcomes(services.archiver),
     sharer: addSharingOutcomes(services.sharer),
   };
 }

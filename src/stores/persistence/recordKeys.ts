@@ -8,6 +8,7 @@ export const RECORD_SETS_PREFIX = 'records/';
 const INITIAL_RECORD_SET_ID = 'initial';
 
 export interface RecordKeys {
+  recordSetId: string;
   prefix: string;
   profile: string;
   savedNotes: string;
@@ -21,6 +22,7 @@ export interface RecordKeys {
 export function createRecordKeys(recordSetId: string): RecordKeys {
   const prefix = `${RECORD_SETS_PREFIX}${recordSetId}/`;
   return {
+    recordSetId,
     prefix,
     profile: `${prefix}profile`,
     savedNotes: `${prefix}saved-notes`,

@@ -1,0 +1,15 @@
+import { subDays } from 'date-fns/subDays';
+
+import type { InspectionSummary } from './inspectionSummary';
+
+export const BACKUP_REMINDER_DAYS = 30;
+
+/** True when an inspection was created or last changed 30 days ago, and no backup followed. */
+export function isBackupOverdue(
+  summaries: Pick<InspectionSummary, 'createdAt' | 'updatedAt'>[],
+  lastBackupAt: string | null,
+): boolean {
+  const cutoff = subDays(Date.now(), BACKUP_REMINDER_DAYS).toISOString();
+  const isOverdue = (timestamp: string) => timestamp > (lastBackupAt ?? '') && timestamp <= cutoff;
+  return summaries.some(({ createdAt, updatedAt }) => isOverdue(createdAt) || isOverdue(updatedAt));
+}
