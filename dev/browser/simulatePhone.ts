@@ -1,0 +1,44 @@
+import type { ComponentType, ReactNode } from 'react';
+import { Dimensions, ScrollView, StyleSheet, Text, TextInput, type TextProps } from 'react-native';
+
+/** Changes the props of every instance of a react-native-web component, which is a `forwardRef`. */
+function mapProps<Props>(component: ComponentType<Props>, map: (props: Props) => Props): void {
+  const forwardRef = component as unknown as { render(props: Props, ref: unknown): ReactNode };
+  const { render } = forwardRef;
+  forwardRef.render = (props, ref) => render(map(props), ref);
+}
+
+type ScalingProps = Pick<TextProps, 'allowFontScaling' | 'maxFontSizeMultiplier' | 'style'>;
+
+function scaleText<Props extends ScalingProps>(props: Props, fontScale: number): Props {
+  if (props.allowFontScaling === false) return props;
+  const scale = Math.min(fontScale, props.maxFontSizeMultiplier || Infinity);
+  const { fontSize, lineHeight } = StyleSheet.flatten(props.style) ?? {};
+  const scaledStyle = {
+    ...(fontSize && { fontSize: fontSize * scale }),
+    ...(lineHeight && { lineHeight: lineHeight * scale }),
+  };
+  return { ...props, style: [props.style, scaledStyle] };
+}
+
+/** react-native-web fixes `fontScale` at 1. This applies a phone's scaling rules instead. */
+export function simulateTextScale(fontScale: number): void {
+  if (fontScale === 1) return;
+  Dimensions.get('window').fontScale = fontScale;
+  Dimensions.addEventListener('change', ({ window }) => {
+    window.fontScale = fontScale;
+  });
+  mapProps(Text, (props) => scaleText(props, fontScale));
+  mapProps(TextInput, (props) => scaleText(props, fontScale));
+}
+
+/** react-native-safe-area-context reads the insets from the padding of a hidden element. */
+export function simulateNotch(): void {
+  const textContent = '[style*="safe-area-inset"] { padding: 47px 0 34px !important; }';
+  document.head.append(Object.assign(document.createElement('style'), { textContent }));
+}
+
+/** react-native-web takes any scroll for a drag, so it blurs a field that scrolls into view. */
+export function keepFocusWhileScrolling(): void {
+  mapProps(ScrollView, (props) => ({ ...props, keyboardDismissMode: 'none' as const }));
+}

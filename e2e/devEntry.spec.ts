@@ -1,0 +1,32 @@
+import { expect, test } from '@playwright/test';
+
+import { typography } from '../src/constants/theme';
+import { getButton } from './support/jobSteps';
+import { openApp } from './support/openApp';
+
+const SAMPLE_ADDRESS = '418 Cedar Hollow Rd';
+
+test('the dev panel loads the sample data', async ({ page }) => {
+  await openApp(page, { panelHandle: 'visible' });
+
+  await getButton(page, 'Open the dev panel').click();
+  await page.getByRole('radio', { name: 'handful' }).click();
+
+  await expect(page.getByText(SAMPLE_ADDRESS)).toBeVisible();
+});
+
+test('the dev panel resets the app to its first run', async ({ page }) => {
+  await openApp(page, { panelHandle: 'visible', sampleData: 'handful' });
+
+  await getButton(page, 'Open the dev panel').click();
+  await page.getByRole('radio', { name: 'empty' }).click();
+
+  await expect(getButton(page, 'Get started')).toBeVisible();
+});
+
+test('the simulated text size scales the text', async ({ page }) => {
+  await openApp(page, { textScale: '2' });
+
+  const expectedSize = `${typography.cardTitle.fontSize * 2}px`;
+  await expect(page.getByText('Get started')).toHaveCSS('font-size', expectedSize);
+});
