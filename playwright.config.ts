@@ -11,7 +11,7 @@ const ownServers = {
   globalSetup: './e2e/support/globalSetup.ts',
   webServer: {
     command: [
-      `npx expo export dev --platform web --no-minify --output-dir ${EXPORT_DIRECTORY}`,
+      `npx expo export --platform web --no-minify --output-dir ${EXPORT_DIRECTORY} dev`,
       `npx expo serve dev/${EXPORT_DIRECTORY} --port ${PORTS.app}`,
     ].join(' && '),
     env: getExpoEnv(PORTS, '127.0.0.1'),
