@@ -1,5 +1,6 @@
 import { isCustomItem, listSectionItems } from './checklist';
 import type { CodePack } from './codePack';
+import { CUSTOM_KEY_PREFIX } from './codePackRules';
 import type { ChecklistItem, Inspection } from './inspection';
 import {
   createRecord,
@@ -81,7 +82,7 @@ export function replaceStatuses(
 }
 
 export function createCustomTemplateKey(uniqueId: string): string {
-  return `custom.${uniqueId}`;
+  return CUSTOM_KEY_PREFIX + uniqueId;
 }
 
 export function addCustomItem(

@@ -14,7 +14,7 @@ export function listPrintedPhotos(inspection: Inspection): Photo[] {
 }
 
 /**
- * Identifies what a signer agrees to: the printed content without signatures or timestamps.
+ * Identifies what a signer agrees to: the printed findings, without timestamps.
  * Stored signatures and reports hold this hash, so its input is part of the data format.
  */
 export function computeFindingsHash(inspection: Inspection): string {
@@ -28,7 +28,6 @@ export function computeFindingsHash(inspection: Inspection): string {
     systemFields,
     inspection.sketch.elements,
     inspection.verdict.override,
-    inspection.nextService.date,
     listApplicableItems(inspection).map((item) => [
       [item.section, item.label, item.status, item.note.trim(), item.value],
       listPrintedItemPhotos(inspection, item.id).map((photo) => [

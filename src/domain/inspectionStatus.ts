@@ -19,6 +19,7 @@ export function computeReportHash(inspection: Inspection): string {
   return computeHash([
     computeFindingsHash(inspection),
     inspection.details.clientEmail,
+    inspection.nextService.date,
     findSignature(inspection, 'inspector')?.filePath,
     findSignature(inspection, 'client')?.filePath,
   ]);

@@ -7,6 +7,7 @@ import { getInspectionDirectory } from '@/domain/filePaths';
 import { createInspection, listImagePaths } from '@/domain/inspectionEdits';
 import { addPhoto } from '@/domain/photoEdits';
 import { createRecord } from '@/domain/record';
+import { setSignature } from '@/domain/signatures';
 import { loadAppStores } from '@/stores/loadAppStores';
 
 import genericJson from '../../assets/code-packs/generic-2027.1.json';
@@ -67,6 +68,13 @@ export function attachPhoto(inspection, templateKey = BAFFLE_KEY) {
     width: 1600,
     height: 1200,
   });
+}
+
+/** Fully answered and signed, so that generating its report raises no warning. */
+export function buildSignedInspection(details = {}) {
+  const inspection = passAllItems(buildInspection(details));
+  const filePath = `${getInspectionDirectory(inspection.id)}/signature.png`;
+  return setSignature(inspection, 'inspector', filePath);
 }
 
 /** Stores the records as the app does, with a file for each image, and returns the stores. */

@@ -69,6 +69,13 @@ export async function selectOption(label, optionLabel) {
   await flushPromises();
 }
 
+export async function changeSystemType(label) {
+  await pressButton('Inspection options');
+  await pressButton('Edit details');
+  await selectOption('System type', label);
+  await pressButton('Save');
+}
+
 /** Reads what is stored, as the next launch would. */
 export async function readStoredInspection(services, id) {
   const keyValueStore = { ...services.keyValueStore, setItem: async () => {} };

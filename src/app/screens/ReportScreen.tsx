@@ -54,13 +54,12 @@ export function ReportScreen() {
     >
       <ResultCard inspection={inspection} />
       <ReadinessList inspection={inspection} />
-      {/* Above the signatures, since changing it outdates the client's. */}
-      <NextServiceCard inspection={inspection} />
       <SectionHeading title="Signatures" />
       <View style={[styles.signatures, fontScale <= 1.5 && styles.sideBySide]}>
         <SignatureTile inspection={inspection} signer="inspector" />
         <SignatureTile inspection={inspection} signer="client" />
       </View>
+      <NextServiceCard inspection={inspection} />
     </Screen>
   );
 }

@@ -44,6 +44,7 @@ export function InspectionForm({
           name="address"
           label="Property address"
           placeholder="Street, city, state ZIP"
+          multiline
           autoCapitalize="words"
           autoComplete="street-address"
           autoCorrect={false}

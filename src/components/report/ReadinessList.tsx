@@ -45,12 +45,14 @@ export function ReadinessList({ inspection }: { inspection: Inspection }) {
         subtitle={gps.position ? formatPosition(gps.position) : 'Capture it before you leave'}
         onPress={() => openTab('Site')}
       />
-      <ListRow
-        {...getIconProps(details.clientEmail !== '')}
-        title={details.clientEmail ? `For ${details.clientName}` : 'No client email yet'}
-        subtitle={details.clientEmail || 'Add it, or type it when you send'}
-        onPress={() => navigation.navigate('EditDetails', { inspectionId })}
-      />
+      {details.clientEmail === '' && (
+        <ListRow
+          {...getIconProps(false)}
+          title="No client email yet"
+          subtitle="Add it, or type it when you send"
+          onPress={() => navigation.navigate('EditDetails', { inspectionId })}
+        />
+      )}
     </ListGroup>
   );
 }
