@@ -145,7 +145,7 @@ describe('Pumping', () => {
   test('looks up the chosen tank size and occupants', async () => {
     await renderReference('Pumping');
 
-    await pressButton('Increase tank gallons');
+    await pressButton('Increase tank size');
     await pressButton('Decrease occupants');
 
     expect(screen.getByText('1,250-gallon tank · 3 occupants')).toBeOnTheScreen();

@@ -27,20 +27,20 @@ export function PercReadingCard({ reading, onPress }: PercReadingCardProps) {
     <Card isAccented action={{ label, onPress }}>
       <Row gap="md">
         {!isCompact && <IconDisc name="water-outline" />}
-        <Row isSpread canWrap style={styles.content}>
+        <View style={[styles.content, !isCompact && styles.sideBySide]}>
           <View style={styles.description}>
             <Text variant="cardTitle">{reading.holeLabel}</Text>
             <Text variant="secondary" color="textSecondary">
               {measurement}
             </Text>
           </View>
-          <View style={styles.rate}>
+          <View style={isCompact ? styles.inlineRate : styles.rate}>
             <Text variant="title">{mpi}</Text>
             <Text variant="secondary" color="textSecondary">
               MPI
             </Text>
           </View>
-        </Row>
+        </View>
         <Icon name="chevron-forward" color={colors.textSecondary} />
       </Row>
     </Card>
@@ -48,7 +48,9 @@ export function PercReadingCard({ reading, onPress }: PercReadingCardProps) {
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1 },
-  description: { flexGrow: 1, flexBasis: 130, gap: 2 },
+  content: { flex: 1, gap: spacing.xs },
+  sideBySide: { flexDirection: 'row', alignItems: 'center' },
+  description: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  inlineRate: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', gap: spacing.xs },
   rate: { alignItems: 'flex-end', marginVertical: -spacing.xs },
 });

@@ -6,6 +6,8 @@ import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { useLayout } from '@/hooks/useLayout';
 
+const CONTROL_WIDTH = 188;
+
 interface InputRowProps {
   label: string;
   unit?: string;
@@ -15,7 +17,7 @@ interface InputRowProps {
 
 /** A calculator's label beside its control, or above it when there is no room. */
 export function InputRow({ label, unit, error, children }: InputRowProps) {
-  const { isCompact } = useLayout();
+  const { isCompact, fontScale } = useLayout();
   return (
     <View style={styles.field}>
       <Row isSpread canWrap>
@@ -27,7 +29,7 @@ export function InputRow({ label, unit, error, children }: InputRowProps) {
             </Text>
           ) : null}
         </View>
-        <View style={{ width: isCompact ? '100%' : '60%' }}>{children}</View>
+        <View style={{ width: isCompact ? '100%' : CONTROL_WIDTH * fontScale }}>{children}</View>
       </Row>
       {error ? (
         <Text variant="label" color="danger" role="alert">

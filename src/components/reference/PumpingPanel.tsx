@@ -33,7 +33,8 @@ export function PumpingPanel({ pack }: { pack: CodePack }) {
     <>
       <Card>
         <ValueStepper
-          label="Tank gallons"
+          label="Tank size"
+          unit="gallons"
           values={tankSizes}
           value={tankGallons}
           onChange={setChosenGallons}
@@ -65,15 +66,16 @@ export function PumpingPanel({ pack }: { pack: CodePack }) {
 
 interface ValueStepperProps {
   label: string;
+  unit?: string;
   values: number[];
   value: number;
   onChange(value: number): void;
 }
 
-function ValueStepper({ label, values, value, onChange }: ValueStepperProps) {
+function ValueStepper({ label, unit, values, value, onChange }: ValueStepperProps) {
   const index = values.indexOf(value);
   return (
-    <InputRow label={label}>
+    <InputRow label={label} unit={unit}>
       <Stepper
         quantityName={label.toLowerCase()}
         canDecrease={index > 0}

@@ -11,8 +11,8 @@ import { useLayout } from '@/hooks/useLayout';
 import { useTheme } from '@/hooks/useTheme';
 
 /** In points at the default text size. */
-const CELL_WIDTH = 35;
 const CELL_HEIGHT = 36;
+const CELL_PADDING = 3;
 
 interface PumpingTableProps {
   pack: CodePack;
@@ -24,7 +24,10 @@ export function PumpingTable({ pack, selectedRow }: PumpingTableProps) {
   const { colors } = useTheme();
   const { fontScale } = useLayout();
   const tankSizes = listPumpingValues(pack, 'tankGallons');
-  const cellStyle = [styles.cell, { height: CELL_HEIGHT * fontScale }];
+  const cellStyle = [
+    styles.cell,
+    { height: CELL_HEIGHT * fontScale, paddingHorizontal: CELL_PADDING * fontScale },
+  ];
 
   function renderInterval(tankGallons: number, occupants: number) {
     const row = pack.pumping.find(
@@ -77,7 +80,7 @@ export function PumpingTable({ pack, selectedRow }: PumpingTableProps) {
         </View>
         <ScrollView horizontal persistentScrollbar contentContainerStyle={styles.columns}>
           {listPumpingValues(pack, 'occupants').map((occupants) => (
-            <View key={occupants} style={[styles.column, { width: CELL_WIDTH * fontScale }]}>
+            <View key={occupants} style={styles.column}>
               <View
                 aria-hidden
                 style={[cellStyle, styles.headerCell, { borderColor: colors.border }]}

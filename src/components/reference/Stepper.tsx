@@ -22,7 +22,7 @@ export function Stepper({
   children,
 }: StepperProps) {
   return (
-    <Row>
+    <Row gap="xs">
       <IconButton
         variant="tinted"
         icon="remove"

@@ -24,7 +24,7 @@ export function SiteNotesCard() {
       />
       <Input
         label="General notes"
-        placeholder="Access, ground conditions…"
+        placeholder="Add a note"
         multiline
         maxLength={MAX_NOTE_LENGTH}
         value={notes}
