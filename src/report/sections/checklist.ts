@@ -7,6 +7,7 @@ import {
   arrangeColumns,
   EMPTY_BOX,
   frameBox,
+  splitIntoChunks,
   stackBoxes,
   type Box,
   type Column,
@@ -21,7 +22,7 @@ import { createSection, LINES_PER_BLOCK, ROW_PADDING } from '../parts/section';
 import type { ReportImages } from '../reportInput';
 
 // An item is a badge column and three photo-wide columns. Its text takes those that the photos
-// beside it leave, and photos that outlast the text fill all three.
+// beside it leave, and the remaining photos take all three.
 const COLUMN_COUNT = 3;
 const GAP = (CONTENT_WIDTH - BADGE_WIDTH) / COLUMN_COUNT - PHOTO_WIDTH;
 const TEXT_INSET = 6;
@@ -51,7 +52,14 @@ function toPhotoColumn(box: Box): Column {
   return { box, width: PHOTO_WIDTH };
 }
 
-/** Deals the note's lines and the photos into rows. The page can break between any two rows. */
+/** A short row ends at the right margin, under the photos above it. */
+function createPhotoRow(photoColumns: Column[]): Column[] {
+  const spacers = Array.from({ length: COLUMN_COUNT - photoColumns.length }, () => EMPTY_BOX);
+  const photos = photoColumns.map(({ box }) => frameBox(box, { top: GAP }));
+  return [...spacers, ...photos].map(toPhotoColumn);
+}
+
+/** Splits the note's lines and the photos into rows. The page can break between any two rows. */
 function listItemRows(item: ChecklistItem, photos: Box[]): Column[][] {
   const photoCountBeside = countPhotosBeside(item.note, photos.length);
   const textWidth = getTextWidth(photoCountBeside);
@@ -74,11 +82,7 @@ function listItemRows(item: ChecklistItem, photos: Box[]): Column[][] {
 
   const rows = [takeTextRow(createItemTitle(item, textWidth))];
   while (remainingLines.length > 0) rows.push(takeTextRow(EMPTY_BOX));
-  while (remainingPhotos.length > 0) {
-    const photoColumns = remainingPhotos.splice(0, COLUMN_COUNT);
-    rows.push(photoColumns.map(({ box }) => toPhotoColumn(frameBox(box, { top: GAP }))));
-  }
-  return rows;
+  return [...rows, ...splitIntoChunks(remainingPhotos, COLUMN_COUNT).map(createPhotoRow)];
 }
 
 function createItemRow(badge: Box, columns: Column[]): Box {

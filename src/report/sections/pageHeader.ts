@@ -38,8 +38,9 @@ function createCompanyColumn({ profile }: ReportInput, images: ReportImages): Co
   if (!profile.logoPath) return { box: text, width };
 
   const logo = createLogo(profile.logoPath, images);
-  const content = markup`<div class="brand">${logo.content}${text.content}</div>`;
-  return { box: { height: Math.max(logo.height, text.height), content }, width };
+  const height = Math.max(logo.height, text.height);
+  const content = markup`<div class="brand" style="height:${height}px">${logo.content}${text.content}</div>`;
+  return { box: { height, content }, width };
 }
 
 /** Its height does not depend on `pageNumber` or `pageCount`. */
