@@ -82,8 +82,8 @@ function createCapacityInsight(system: SystemValues, pack: CodePack): SystemInsi
       ? `Tank is ${formatNumber(requiredGallons - tankGallons)} gal under the required size`
       : 'Tank meets the required size',
     text:
-      `The ${pack.name} code pack calls for ${formatNumber(requiredGallons)} gal for ` +
-      `${formatCount(bedrooms, 'bedroom')}, and this tank holds ${formatNumber(tankGallons)} gal.` +
+      `The ${pack.name} code pack calls for a ${formatNumber(requiredGallons)} gal septic tank for ` +
+      `${formatCount(bedrooms, 'bedroom')}, and this one holds ${formatNumber(tankGallons)} gal.` +
       describeVerification(pack.sources.tankSizing),
     isWarning: isUndersized,
   };

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 
 import { PhotoScope } from '@/components/photos/PhotoScope';
 import { PhotoViewer } from '@/components/photos/PhotoViewer';
@@ -8,7 +9,7 @@ import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { Input } from '@/components/ui/Input';
 import { ListGroup } from '@/components/ui/ListGroup';
-import { ListRow } from '@/components/ui/ListRow';
+import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useDialogs } from '@/contexts/dialogContext';
@@ -73,11 +74,22 @@ function PhotoDetails({ photo }: { photo: Photo }) {
         />
       }
       footer={
-        <Button
-          label="Mark up"
-          icon="brush-outline"
-          onPress={() => navigation.navigate('PhotoMarkup', routeParams)}
-        />
+        <Row canWrap>
+          <Button
+            label="Move"
+            accessibilityLabel="Move to another item"
+            icon="swap-horizontal"
+            variant="secondary"
+            onPress={() => navigation.navigate('MovePhoto', routeParams)}
+            style={styles.footerButton}
+          />
+          <Button
+            label="Mark up"
+            icon="brush-outline"
+            onPress={() => navigation.navigate('PhotoMarkup', routeParams)}
+            style={styles.footerButton}
+          />
+        </Row>
       }
     >
       <PhotoViewer {...{ photo, previousPhoto, nextPhoto }} onShowPhoto={showPhoto} />
@@ -109,11 +121,6 @@ function PhotoDetails({ photo }: { photo: Photo }) {
           isOn={photo.isInReport}
           onChange={(isInReport) => changePhoto({ isInReport })}
         />
-        <ListRow
-          title="Move to another item"
-          icon="swap-horizontal-outline"
-          onPress={() => navigation.navigate('MovePhoto', routeParams)}
-        />
       </ListGroup>
     </Screen>
   );
@@ -126,3 +133,7 @@ export function PhotoScreen({ route }: ScreenProps<'Photo'>) {
     </PhotoScope>
   );
 }
+
+const styles = StyleSheet.create({
+  footerButton: { flexGrow: 1 },
+});

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { parse, SvgAst, type XmlAST } from 'react-native-svg';
+import { G, parse, Svg, type XmlAST } from 'react-native-svg';
 
 import { fonts } from '@/constants/theme';
 
@@ -11,8 +11,11 @@ const CHARACTERS_BY_ENTITY: Record<string, string> = {
   '&#39;': "'",
 };
 
-/** The font file is already semibold. Another weight makes Android substitute the system font. */
-const FONT_PROPS = { fontFamily: fonts.semiBold, fontWeight: 'normal' };
+/**
+ * Set on a group, because a native `Svg` does not pass `fontFamily` to its children. The font file
+ * is already semibold, and another weight makes Android substitute the system font.
+ */
+const FONT_PROPS = { fontFamily: fonts.semiBold, fontWeight: 'normal' } as const;
 
 /** The parser of react-native-svg leaves entities in text, so `&amp;` would show literally. */
 function decodeEntities(node: XmlAST): XmlAST {
@@ -26,9 +29,12 @@ function decodeEntities(node: XmlAST): XmlAST {
 
 /** Shows a drawing from `report/graphics`, fitted to its parent, which carries the label. */
 export function SvgDrawing({ svg }: { svg: string }) {
+  const root = parse(svg, decodeEntities);
   return (
     <View aria-hidden style={styles.overlay}>
-      <SvgAst ast={parse(svg, decodeEntities)} override={FONT_PROPS} />
+      <Svg {...root?.props}>
+        <G {...FONT_PROPS}>{root?.children}</G>
+      </Svg>
     </View>
   );
 }

@@ -23,6 +23,9 @@ interface ToolButtonProps {
 /** The width of the longest one-word label, at the default text size. */
 const MIN_WIDTH = 67;
 
+/** Text around a drawing grows less, to leave the drawing room. */
+export const DRAWING_MAX_FONT_SCALE = 1.3;
+
 export function ToolButton({
   label,
   accessibilityLabel = label,
@@ -40,11 +43,13 @@ export function ToolButton({
       label={accessibilityLabel}
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
       onPress={() => onPress()}
       style={[
         styles.button,
         {
-          minWidth: MIN_WIDTH * Math.max(fontScale, 1),
+          minWidth: MIN_WIDTH * Math.min(fontScale, DRAWING_MAX_FONT_SCALE),
           backgroundColor: isSelected ? colors.inverseSurface : colors.surface,
           borderColor: isSelected ? colors.inverseSurface : colors.inputBorder,
         },
@@ -54,7 +59,7 @@ export function ToolButton({
       <View style={styles.picture}>
         {icon ? <Icon name={icon} color={colors[ink]} size={24} /> : children}
       </View>
-      <Text variant="caption" color={ink} isCentered>
+      <Text variant="caption" color={ink} isCentered maxFontSizeMultiplier={DRAWING_MAX_FONT_SCALE}>
         {label}
       </Text>
     </Touchable>

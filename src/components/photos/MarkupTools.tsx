@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { ToolButton } from '@/components/drawing/ToolButton';
+import { DRAWING_MAX_FONT_SCALE, ToolButton } from '@/components/drawing/ToolButton';
 import type { IconName } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -39,7 +39,12 @@ export function MarkupTools({ tool, onChange }: MarkupToolsProps) {
           />
         ))}
       </Row>
-      <Text variant="secondary" color="textSecondary" isCentered>
+      <Text
+        variant="secondary"
+        color="textSecondary"
+        isCentered
+        maxFontSizeMultiplier={DRAWING_MAX_FONT_SCALE}
+      >
         {HINTS[tool]}
       </Text>
     </View>

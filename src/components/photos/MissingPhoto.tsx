@@ -15,7 +15,7 @@ export function MissingPhoto({ isThumbnail = false }: { isThumbnail?: boolean })
       <Icon
         name="cloud-download-outline"
         color={colors.textSecondary}
-        size={isThumbnail ? 24 : 40}
+        size={isThumbnail ? 18 : 40}
       />
       <Text
         variant={isThumbnail ? 'caption' : 'bodyStrong'}

@@ -21,6 +21,7 @@ function StoredImage({ filePath, onError }: { filePath: string; onError(): void 
     <Image
       source={files.getUri(filePath)}
       recyclingKey={filePath}
+      alt=""
       contentFit="contain"
       onError={onError}
       style={StyleSheet.absoluteFill}
@@ -33,15 +34,19 @@ export function PhotoImage({ filePath, placeholder, children }: PhotoImageProps)
   const { files } = useServices();
   const [missingPath, setMissingPath] = useState<string | null>(null);
   const isMissing = missingPath === filePath;
+  // Each file size gets one retry, so a file that cannot be decoded does not flicker.
+  const [retriedSize, setRetriedSize] = useState<number | null>(null);
 
   useEffect(() => {
     if (!isMissing) return;
     const interval = setInterval(async () => {
       const fileSize = await files.getFileSize(filePath).catch(() => null);
-      if (fileSize !== null) setMissingPath(null);
+      if (fileSize === null || fileSize === retriedSize) return;
+      setRetriedSize(fileSize);
+      setMissingPath(null);
     }, POLL_INTERVAL_MS);
     return () => clearInterval(interval);
-  }, [isMissing, filePath, files]);
+  }, [isMissing, filePath, files, retriedSize]);
 
   if (isMissing) return placeholder;
   return (

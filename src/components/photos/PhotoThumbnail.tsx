@@ -41,7 +41,7 @@ export function PhotoThumbnail({ photo, label, onPress }: PhotoThumbnailProps) {
 }
 
 const styles = StyleSheet.create({
-  thumbnail: { width: 88, height: 66, borderRadius: radius.chip, overflow: 'hidden' },
+  thumbnail: { width: 92, height: 69, borderRadius: radius.chip, overflow: 'hidden' },
   leftOutMark: {
     position: 'absolute',
     left: 0,

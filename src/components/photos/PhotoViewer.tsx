@@ -11,7 +11,7 @@ import { formatCount } from '@/domain/text';
 import { MarkedUpPhoto } from './MarkedUpPhoto';
 
 /** One height for every photo, so that Previous and Next stay under the thumb. */
-const FRAME_WINDOW_RATIO = 0.4;
+const FRAME_WINDOW_RATIO = 0.38;
 const MIN_FRAME_HEIGHT = 200;
 
 interface PhotoViewerProps {

@@ -1,34 +1,34 @@
 import { StyleSheet, View } from 'react-native';
 
+import { DRAWING_MAX_FONT_SCALE } from '@/components/drawing/ToolButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { Input } from '@/components/ui/Input';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { sizes } from '@/constants/theme';
 import { describeElement, MAX_SKETCH_LABEL_LENGTH } from '@/domain/sketch';
-import { useLayout } from '@/hooks/useLayout';
 
 import type { SketchEditor } from './useSketchEditor';
 
-/** The bar does not scroll, so its hint and label grow less, to leave room for the sketch. */
-const MAX_TEXT_SCALE = 1.3;
-
 function getHint({ tool, state }: SketchEditor): string {
-  if (tool === 'line') return 'Drag on the sketch to draw a line, then type its distance.';
+  if (tool === 'line') return 'Drag to draw a line, then type its distance.';
   if (state.elements.length === 0) return 'Tap a symbol to add it, then drag it into place.';
-  return 'Drag anything to move it. Tap it to label or remove it.';
+  return 'Drag to move. Tap to label or remove.';
 }
 
 /** Has one height with and without a selection, so the sketch never moves under the finger. */
 export function SketchSelectionBar({ editor }: { editor: SketchEditor }) {
   const { selectedElement } = editor;
-  const { fontScale } = useLayout();
-  const minHeight = sizes.button * Math.max(1, Math.min(fontScale, MAX_TEXT_SCALE));
 
   if (!selectedElement) {
     return (
-      <View style={[styles.hint, { minHeight }]}>
-        <Text color="textSecondary" isCentered maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+      <View style={styles.hint}>
+        <Text
+          variant="secondary"
+          color="textSecondary"
+          isCentered
+          maxFontSizeMultiplier={DRAWING_MAX_FONT_SCALE}
+        >
           {getHint(editor)}
         </Text>
       </View>
@@ -38,8 +38,8 @@ export function SketchSelectionBar({ editor }: { editor: SketchEditor }) {
   const isLine = selectedElement.kind === 'line';
   const label = isLine ? 'Distance' : 'Label';
   return (
-    <Row style={{ minHeight }}>
-      <Text variant="label" maxFontSizeMultiplier={MAX_TEXT_SCALE} style={styles.label}>
+    <Row>
+      <Text variant="label" maxFontSizeMultiplier={DRAWING_MAX_FONT_SCALE} style={styles.label}>
         {label}
       </Text>
       <Input
@@ -53,6 +53,7 @@ export function SketchSelectionBar({ editor }: { editor: SketchEditor }) {
         autoCorrect={false}
         selectTextOnFocus
         maxLength={MAX_SKETCH_LABEL_LENGTH}
+        maxFontSizeMultiplier={DRAWING_MAX_FONT_SCALE}
         style={styles.input}
       />
       <IconButton
@@ -66,7 +67,7 @@ export function SketchSelectionBar({ editor }: { editor: SketchEditor }) {
 }
 
 const styles = StyleSheet.create({
-  hint: { justifyContent: 'center' },
+  hint: { minHeight: sizes.button, justifyContent: 'center' },
   label: { flexShrink: 0 },
   input: { flex: 1 },
 });

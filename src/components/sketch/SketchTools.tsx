@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SvgDrawing } from '@/components/drawing/SvgDrawing';
 import { ToolButton } from '@/components/drawing/ToolButton';
 import { Row } from '@/components/ui/Row';
-import { diagramColors, spacing } from '@/constants/theme';
+import { diagramColors, sizes, spacing } from '@/constants/theme';
 import { SKETCH_SYMBOLS } from '@/domain/drawing';
 import { SKETCH_SYMBOL_NAMES } from '@/domain/sketch';
 import { renderSymbolSvg } from '@/report/graphics/sketchSymbols';
@@ -48,7 +48,7 @@ export function SketchTools({ editor }: { editor: SketchEditor }) {
 
 const styles = StyleSheet.create({
   tools: { alignItems: 'stretch' },
-  modes: { gap: spacing.xs },
+  modes: { gap: spacing.xs, maxHeight: 3 * sizes.button },
   palette: { flex: 1, alignItems: 'stretch' },
   symbolButton: { flexBasis: '30%' },
   symbol: { width: 44, height: 28, borderRadius: 6, backgroundColor: diagramColors.paper },

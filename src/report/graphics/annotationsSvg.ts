@@ -12,8 +12,8 @@ import {
 } from './svg';
 
 /** Relative to the photo's long edge, so markup looks the same at every resolution. */
-const STROKE_RATIO = 0.012;
-const OUTLINE_RATIO = 0.019;
+const STROKE_RATIO = 0.014;
+const OUTLINE_RATIO = 0.02;
 const BARB_RATIO = 0.06;
 
 function renderShape(annotation: Annotation, size: Size): string {
