@@ -22,7 +22,12 @@ import { browserPrinter } from './browserPrinter';
 import { browserSharer } from './browserSharer';
 import { BrowserSignaturePad } from './BrowserSignaturePad';
 import { browserMailer, MailComposer } from './MailComposer';
-import { keepFocusWhileScrolling, simulateNotch, simulateTextScale } from './simulatePhone';
+import {
+  keepFocusWhileScrolling,
+  simulateGrowingInputs,
+  simulateNotch,
+  simulateTextScale,
+} from './simulatePhone';
 
 /** The parameters leave the URL, so that a reload does not load the sample data again. */
 async function applyUrlSettings(): Promise<void> {
@@ -35,6 +40,7 @@ export async function createPlatform(): Promise<DevPlatform> {
   // Lets Playwright and the browser's console change an outcome while the app runs.
   Object.assign(window, { setDevSettings });
   simulateTextScale(Number(getDevSetting('textScale')));
+  simulateGrowingInputs();
   if (getDevSetting('safeArea') === 'notch') simulateNotch();
   keepFocusWhileScrolling();
   await loadBlobs();

@@ -8,6 +8,10 @@ function mapProps<Props>(component: ComponentType<Props>, map: (props: Props) =>
   forwardRef.render = (props, ref) => render(map(props), ref);
 }
 
+function addStyleRule(textContent: string): void {
+  document.head.append(Object.assign(document.createElement('style'), { textContent }));
+}
+
 type ScalingProps = Pick<TextProps, 'allowFontScaling' | 'maxFontSizeMultiplier' | 'style'>;
 
 function scaleText<Props extends ScalingProps>(props: Props, fontScale: number): Props {
@@ -34,11 +38,15 @@ export function simulateTextScale(fontScale: number): void {
 
 /** react-native-safe-area-context reads the insets from the padding of a hidden element. */
 export function simulateNotch(): void {
-  const textContent = '[style*="safe-area-inset"] { padding: 47px 0 34px !important; }';
-  document.head.append(Object.assign(document.createElement('style'), { textContent }));
+  addStyleRule('[style*="safe-area-inset"] { padding: 47px 0 34px !important; }');
 }
 
 /** react-native-web takes any scroll for a drag, so it blurs a field that scrolls into view. */
 export function keepFocusWhileScrolling(): void {
   mapProps(ScrollView, (props) => ({ ...props, keyboardDismissMode: 'none' as const }));
+}
+
+/** A phone's multiline input grows with its text. A textarea keeps its height by default. */
+export function simulateGrowingInputs(): void {
+  addStyleRule('textarea { field-sizing: content; }');
 }
