@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import { buildInspection } from '../support/builders';
 import { fillNewInspection, renderLockedApp, setStoreState } from '../support/purchases';
@@ -110,4 +111,37 @@ test('a refund while the form is open leads to the Paywall and keeps the text', 
   expect(countStoredInspections(services)).toBe(0);
   await pressButton('Cancel');
   expect(screen.getByLabelText('Property address')).toHaveDisplayValue('12 Oak St');
+});
+
+test('deleting an inspection does not give its free use back', async () => {
+  await renderLockedApp({ inspections: [buildInspection()] });
+
+  await pressButton(/^Options for/);
+  await pressButton('Delete inspection');
+  await pressButton('Delete');
+
+  expect(screen.getByText('No inspections yet')).toBeOnTheScreen();
+  expect(screen.getByText('3 of 3 free inspections used')).toBeOnTheScreen();
+});
+
+test('Inspect again at the limit continues with the same property after a purchase', async () => {
+  const inspection = buildInspection();
+  await renderLockedApp({ inspections: [inspection] });
+  await pressButton(/^Options for/);
+  await pressButton('Inspect again');
+
+  await pressButton(/^Buy for/);
+  await pressButton('Continue');
+
+  expect(screen.getByLabelText('Property address')).toHaveDisplayValue(inspection.details.address);
+});
+
+test('a purchase that the store does not announce unlocks on return to the foreground', async () => {
+  const addListener = jest.spyOn(AppState, 'addEventListener').mockClear();
+  const { services } = await renderLockedApp();
+  services.billing.isUnlocked = async () => ({ status: 'unlocked', transactionId: 'order-1' });
+
+  await act(async () => addListener.mock.calls.forEach(([, listener]) => listener('active')));
+
+  expect(screen.queryByText(/free inspections used/)).toBeNull();
 });
