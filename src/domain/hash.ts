@@ -1,5 +1,5 @@
-import { sha256 } from '@noble/hashes/sha2';
-import { bytesToHex } from '@noble/hashes/utils';
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 
 import { compareStrings } from './record';
 
@@ -18,5 +18,6 @@ export function serializeCanonically(value: unknown): string {
 }
 
 export function computeHash(value: unknown): string {
-  return bytesToHex(sha256(serializeCanonically(value))).slice(0, HASH_LENGTH);
+  const digest = sha256(utf8ToBytes(serializeCanonically(value)));
+  return bytesToHex(digest).slice(0, HASH_LENGTH);
 }

@@ -66,7 +66,7 @@ export function addLidPhotos(inspection: Inspection, count: number, changes: Par
 }
 
 export function addSiteItem(inspection: Inspection, label: string): Inspection {
-  return addCustomItem(inspection, { uniqueId: 'extra', section: 'Site', label });
+  return addCustomItem(inspection, { templateKey: 'custom.extra', section: 'Site', label });
 }
 
 export function createFullInspection(photoCount = 6): Inspection {
