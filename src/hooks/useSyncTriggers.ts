@@ -26,9 +26,12 @@ export function useSyncTriggers(): void {
 
   useEffect(() => {
     if (!isEnabled) return;
+    let wasOnline = true;
     const unsubscribeFunctions = [
       network.subscribe((isOnline) => {
-        if (isOnline && sync.state.getState().failure !== null) void sync.syncNow();
+        // Android also reports every change in a connection's capabilities.
+        if (isOnline && (!wasOnline || sync.state.getState().failure !== null)) void sync.syncNow();
+        wasOnline = isOnline;
       }),
       inspections.openInspections.subscribe((current, previous) => {
         if (Object.keys(current).length < Object.keys(previous).length) void sync.syncNow();

@@ -82,7 +82,12 @@ function createSimulatedCloudFiles(connection, files, network) {
 }
 
 /** The app's real sync service over a simulated cloud file API. */
-export function createSimulatedCloudSync({ files, network, account = createCloudAccount() }) {
+export function createSimulatedCloudSync({
+  files,
+  network,
+  account = createCloudAccount(),
+  createId = randomUUID,
+}) {
   const connection = {
     account,
     signInResult: 'signedIn',
@@ -98,6 +103,6 @@ export function createSimulatedCloudSync({ files, network, account = createCloud
     connection.loadCount += 1;
     return createSimulatedCloudFiles(connection, files, network);
   }
-  const dependencies = { providerName: 'iCloud', loadCloudFiles, network, createId: randomUUID };
+  const dependencies = { providerName: 'iCloud', loadCloudFiles, network, createId };
   return { ...createCloudSync(dependencies), connection };
 }

@@ -1,0 +1,179 @@
+import fc from 'fast-check';
+
+import { listImagePaths } from '@/domain/inspectionEdits';
+import { listProfileImagePaths } from '@/domain/profile';
+import { updateRecord } from '@/domain/record';
+
+import { buildInspection, buildProfile } from '../support/builders';
+import { createCloudAccount } from '../support/simulatedCloud';
+import { createEditLog, takeSnapshot } from './support/editLog';
+import {
+  INSPECTION_EDITS,
+  PROFILE_EDITS,
+  SAVED_NOTE_EDITS,
+  smallPack,
+} from './support/historyEdits';
+import { createDevice, installFakeClock, syncInTurn } from './support/testDevice';
+
+const HOUR_MS = 3_600_000;
+const START_TIME_MS = Date.parse('2027-01-08T15:00:00Z');
+const SETTLING_ROUND_COUNT = 3;
+
+installFakeClock();
+
+const selectName = (edits) => fc.constantFrom(...Object.keys(edits));
+const weighAction = (weight, type, fields = {}) => ({
+  weight,
+  arbitrary: fc.record({ type: fc.constant(type), ...fields }),
+});
+
+const actionArbitrary = fc.oneof(
+  weighAction(16, 'editInspection', { name: selectName(INSPECTION_EDITS) }),
+  weighAction(3, 'editInspection', {
+    name: fc.constantFrom('photoMarkup', 'deletePhoto', 'answer'),
+  }),
+  weighAction(2, 'editProfile', { name: selectName(PROFILE_EDITS) }),
+  weighAction(2, 'editSavedNotes', { name: selectName(SAVED_NOTE_EDITS) }),
+  weighAction(1, 'createInspection'),
+  weighAction(1, 'deleteInspection'),
+  weighAction(2, 'setOnline', { isOnline: fc.boolean() }),
+  weighAction(8, 'sync'),
+  weighAction(2, 'syncWithDelay', { filter: fc.constantFrom('isListed', 'isDownloaded') }),
+  weighAction(4, 'interruptSync', {
+    hook: fc.constantFrom('onRequest', 'onResponse'),
+    requestIndex: fc.nat(14),
+    isTerminated: fc.boolean(),
+  }),
+);
+
+const historyArbitrary = fc.record({
+  clockOffsetsMs: fc.array(fc.constantFrom(0, -HOUR_MS, HOUR_MS, 40), {
+    minLength: 3,
+    maxLength: 3,
+  }),
+  steps: fc.array(
+    fc.record({
+      deviceIndex: fc.nat(2),
+      elapsedMs: fc.constantFrom(0, 1, 60_000),
+      seed: fc.nat(999),
+      action: actionArbitrary,
+    }),
+    { minLength: 20, maxLength: 40 },
+  ),
+});
+
+function selectInspectionId(device, seed) {
+  const { summaries } = device.stores.index.state.getState();
+  return summaries[seed % summaries.length]?.id;
+}
+
+const EDIT_ACTIONS = {
+  async createInspection(device, input) {
+    await device.addInspection(buildInspection({ id: input.id, pack: smallPack }));
+    const addPhoto = (current) => INSPECTION_EDITS.addPhoto(current, input);
+    await device.editInspection(input.id, addPhoto);
+  },
+  async editInspection(device, input) {
+    const id = selectInspectionId(device, input.seed);
+    if (id) await device.editInspection(id, (each) => INSPECTION_EDITS[input.name](each, input));
+  },
+  async deleteInspection(device, { seed }) {
+    const id = selectInspectionId(device, seed);
+    if (id) await device.deleteInspection(id);
+  },
+  async editProfile({ stores: { profile }, files }, input) {
+    const changes = PROFILE_EDITS[input.name](input);
+    if (changes.signaturePath) await files.writeText(changes.signaturePath, changes.signaturePath);
+    profile.setValue(updateRecord(profile.getState(), changes));
+  },
+  async editSavedNotes({ stores: { savedNotes } }, input) {
+    savedNotes.setValue(SAVED_NOTE_EDITS[input.name](savedNotes.getState(), input));
+  },
+};
+
+const SYNC_ACTIONS = {
+  sync: (device) => device.syncNow(),
+  setOnline: (device, { isOnline }) => device.network.setOnline(isOnline),
+  /** Some of the other devices' files have not propagated to this one. */
+  async syncWithDelay(device, { filter, seed }) {
+    device.connection[filter] = (path) => (path.charCodeAt(path.length - 6) + seed) % 2 === 0;
+    await device.syncNow();
+    device.connection[filter] = () => true;
+  },
+  async interruptSync(device, { hook, requestIndex, isTerminated }) {
+    let requestCount = 0;
+    device.connection[hook] = () => {
+      if (requestCount++ < requestIndex) return;
+      if (isTerminated) device.failWrites();
+      throw new Error('The connection was lost');
+    };
+    await device.syncNow();
+    device.connection[hook] = () => {};
+    if (isTerminated) await device.launch();
+  },
+};
+
+async function playHistory({ clockOffsetsMs, steps }) {
+  let idCount = 0;
+  const createId = () => String((idCount += 1)).padStart(12, '0');
+  const account = createCloudAccount();
+  const devices = await Promise.all(clockOffsetsMs.map(() => createDevice(account, { createId })));
+  const editLog = createEditLog();
+  let timeMs = START_TIME_MS;
+
+  jest.setSystemTime(timeMs);
+  devices[0].stores.profile.setValue(buildProfile());
+  await EDIT_ACTIONS.createInspection(devices[0], { id: createId(), seed: 0 });
+  editLog.logEdit({}, await takeSnapshot(devices[0]));
+  for (const device of devices) await device.enableSync();
+
+  for (const { deviceIndex, elapsedMs, seed, action } of steps) {
+    const device = devices[deviceIndex];
+    const input = { ...action, seed, id: createId() };
+    timeMs += elapsedMs;
+    jest.setSystemTime(timeMs + clockOffsetsMs[deviceIndex]);
+    if (action.type in SYNC_ACTIONS) {
+      await SYNC_ACTIONS[action.type](device, input);
+    } else {
+      const before = await takeSnapshot(device);
+      await EDIT_ACTIONS[action.type](device, input);
+      editLog.logEdit(before, await takeSnapshot(device));
+    }
+    await device.stores.storage.flushWrites();
+  }
+
+  for (const device of devices) device.network.setOnline(true);
+  for (let round = 0; round < SETTLING_ROUND_COUNT; round += 1) await syncInTurn(...devices);
+  return { devices, editLog };
+}
+
+async function expectExactlyReferencedImages(device) {
+  const expectedPaths = listProfileImagePaths(device.stores.profile.getState());
+  for (const { id } of device.stores.index.state.getState().entries) {
+    expectedPaths.push(...listImagePaths(await device.readInspection(id)));
+  }
+  const storedFiles = Array.from(device.files.contents, ([path, bytes]) => [path, String(bytes)]);
+  expect(storedFiles.sort()).toEqual(expectedPaths.map((path) => [path, path]).sort());
+}
+
+async function expectNothingLeftToTransfer(device) {
+  device.takeRequests();
+  await device.syncNow();
+  expect(device.takeRequests(/read|write|upload|download/)).toEqual([]);
+  expect(device.getState()).toMatchObject({ failure: null, pendingCount: 0 });
+}
+
+test('500 histories on three devices converge and lose no unconflicted edit', async () => {
+  const property = fc.asyncProperty(historyArbitrary, async (history) => {
+    const { devices, editLog } = await playHistory(history);
+    const snapshot = await takeSnapshot(devices[0]);
+    expect(editLog.listLostEdits(snapshot)).toEqual([]);
+    expect(editLog.listLostDeletions(snapshot)).toEqual([]);
+    for (const device of devices) {
+      expect(await takeSnapshot(device)).toEqual(snapshot);
+      await expectExactlyReferencedImages(device);
+      await expectNothingLeftToTransfer(device);
+    }
+  });
+  await fc.assert(property, { seed: 20270108, numRuns: 500, endOnFailure: true });
+}, 600_000);
