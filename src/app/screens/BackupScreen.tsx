@@ -1,7 +1,7 @@
 import { BackupOverview } from '@/components/backup/BackupOverview';
 import { CreatedBackupDetails } from '@/components/backup/CreatedBackupDetails';
 import { describeBackupFailure } from '@/components/backup/failureText';
-import { TaskProgress } from '@/components/backup/TaskProgress';
+import { ProgressScreen } from '@/components/backup/ProgressScreen';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
@@ -14,24 +14,22 @@ export function BackupScreen() {
 
   if (progress !== null) {
     return (
-      <Screen
-        key="progress"
+      <ProgressScreen
         header={header}
-        footer={<Button label="Cancel" variant="secondary" onPress={cancelBackup} />}
-      >
-        <TaskProgress
-          icon="archive-outline"
-          title="Making your backup"
-          message="Keep Tankside open. Many photos can take a few minutes."
-          fraction={progress}
-        />
-      </Screen>
+        icon="archive-outline"
+        title="Making your backup"
+        message="Keep Tankside open. Many photos can take a few minutes."
+        fraction={progress}
+        onCancel={cancelBackup}
+      />
     );
   }
 
   if (state.status === 'ready') {
     return (
+      // The key resets the scroll position between this state and the overview.
       <Screen
+        key="ready"
         header={header}
         footer={
           <>
@@ -47,7 +45,6 @@ export function BackupScreen() {
 
   return (
     <Screen
-      key="overview"
       header={header}
       footer={<Button label="Back up now" icon="archive-outline" onPress={startBackup} />}
     >

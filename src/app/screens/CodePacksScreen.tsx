@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { AvailablePackCard } from '@/components/codePacks/AvailablePackCard';
@@ -20,10 +20,10 @@ export function CodePacksScreen() {
   const isRunning = request?.status === 'running';
   const isChecking = isRunning && request.listing === null;
 
-  function startCheck(): void {
-    scrollRef.current?.scrollTo({ y: 0 });
-    void checkForUpdates();
-  }
+  // Only a failed download shows on its card. Every other outcome shows at the top.
+  useEffect(() => {
+    if (isChecking || request?.status === 'succeeded') scrollRef.current?.scrollTo({ y: 0 });
+  }, [isChecking, request]);
 
   const footer = (
     <>
@@ -34,7 +34,7 @@ export function CodePacksScreen() {
         variant={updates.length > 0 ? 'secondary' : 'primary'}
         isBusy={isChecking}
         isDisabled={isRunning && !isChecking}
-        onPress={startCheck}
+        onPress={checkForUpdates}
       />
     </>
   );

@@ -1,9 +1,9 @@
 import { usePreventRemove } from '@react-navigation/native';
 
 import { describeRestoreFailure } from '@/components/backup/failureText';
+import { ProgressScreen } from '@/components/backup/ProgressScreen';
 import { RestoreActions } from '@/components/backup/RestoreActions';
 import { RestorePreview } from '@/components/backup/RestorePreview';
-import { TaskProgress } from '@/components/backup/TaskProgress';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
@@ -44,18 +44,14 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>) {
 
   if (progress !== null) {
     return (
-      <Screen
-        key="progress"
+      <ProgressScreen
         header={header}
-        footer={<Button label="Cancel" variant="secondary" onPress={cancelTask} />}
-      >
-        <TaskProgress
-          icon={isRestoring ? 'refresh-outline' : 'search-outline'}
-          title={isRestoring ? 'Restoring' : 'Checking the backup'}
-          message="Keep Tankside open. If this is interrupted, your records stay as they were."
-          fraction={progress}
-        />
-      </Screen>
+        icon={isRestoring ? 'refresh-outline' : 'search-outline'}
+        title={isRestoring ? 'Restoring' : 'Checking the backup'}
+        message="Keep Tankside open. If this is interrupted, your records stay as they were."
+        fraction={progress}
+        onCancel={cancelTask}
+      />
     );
   }
 

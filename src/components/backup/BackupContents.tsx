@@ -20,12 +20,6 @@ export function BackupContents({ summary, missingImagesMessage, children }: Back
   const { inspectionDates, images, missingImages, savedNoteCount, codePackNames } = summary;
   return (
     <>
-      <HeroCard
-        title={`Backup of ${formatDateTime(summary.createdAt)}`}
-        value={inspectionDates.length.toLocaleString('en-US')}
-        unit={inspectionDates.length === 1 ? 'inspection' : 'inspections'}
-        caption={formatDateRange(inspectionDates)}
-      />
       {missingImages.length > 0 && (
         <Banner
           tone="warning"
@@ -33,6 +27,12 @@ export function BackupContents({ summary, missingImagesMessage, children }: Back
           message={missingImagesMessage}
         />
       )}
+      <HeroCard
+        title={`Backup of ${formatDateTime(summary.createdAt)}`}
+        value={inspectionDates.length.toLocaleString('en-US')}
+        unit={inspectionDates.length === 1 ? 'inspection' : 'inspections'}
+        caption={formatDateRange(inspectionDates)}
+      />
       {children}
       <ListGroup>
         <ListRow icon="person-outline" title={summary.inspectorName} subtitle={summary.company} />

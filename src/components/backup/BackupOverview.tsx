@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Card } from '@/components/ui/Card';
-import { IconDisc } from '@/components/ui/IconDisc';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
 import { useStores } from '@/contexts/appContexts';
 import { formatDateTime } from '@/domain/dates';
 import { formatCount } from '@/domain/text';
@@ -18,25 +19,28 @@ export function BackupOverview() {
   const lastBackupAt = useStore(settings, (state) => state.lastBackupAt);
   return (
     <>
-      <Card isAccented>
-        <IconDisc name={lastBackupAt ? 'shield-checkmark-outline' : 'shield-outline'} />
-        <Text variant="heading" role="heading">
-          {lastBackupAt ? `Last backup ${formatDateTime(lastBackupAt)}` : 'No backup yet'}
-        </Text>
+      <Card isAccented style={styles.status}>
+        <ListRow
+          icon={lastBackupAt ? 'shield-checkmark-outline' : 'shield-outline'}
+          title={lastBackupAt ? 'Last backup' : 'No backup yet'}
+          subtitle={lastBackupAt ? formatDateTime(lastBackupAt) : undefined}
+        />
         <Text color="textSecondary">
           A backup is one file that brings your records back if this device is lost or replaced.
         </Text>
       </Card>
+
+      <SectionHeading title="In a backup" />
       <ListGroup>
         <ListRow
           icon="clipboard-outline"
           title={formatCount(inspectionCount, 'inspection')}
-          subtitle="With every photo, note and signature"
+          subtitle="Every photo, note and signature"
         />
         <ListRow
           icon="person-outline"
           title="Your profile"
-          subtitle="With your logo, signature and saved notes"
+          subtitle="Logo, signature and saved notes"
         />
       </ListGroup>
 
@@ -45,10 +49,14 @@ export function BackupOverview() {
         <ListRow
           icon="refresh-outline"
           title="Restore from a backup"
-          subtitle="See what it holds before anything changes"
+          subtitle="See what it holds first"
           onPress={() => navigation.navigate('Restore')}
         />
       </ListGroup>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  status: { paddingTop: spacing.xs, gap: 0 },
+});

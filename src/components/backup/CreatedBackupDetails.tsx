@@ -10,17 +10,17 @@ export function CreatedBackupDetails({ backup }: { backup: CreatedBackup }) {
   const { summary, unreadableCount, byteCount, fileName } = backup;
   return (
     <>
+      {unreadableCount > 0 && (
+        <Banner
+          tone="warning"
+          title={`${formatCount(unreadableCount, 'inspection')} left out`}
+          message="Could not be opened on this device. Keep your older backups."
+        />
+      )}
       <BackupContents
         summary={summary}
         missingImagesMessage="Not found on this device, so not in this backup. Keep your older backups."
       >
-        {unreadableCount > 0 && (
-          <Banner
-            tone="warning"
-            title={`${formatCount(unreadableCount, 'inspection')} left out`}
-            message="Could not be opened on this device. Keep your older backups."
-          />
-        )}
         <Banner
           icon="shield-outline"
           title="Now save it somewhere else"

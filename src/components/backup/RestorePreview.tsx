@@ -17,13 +17,13 @@ export function RestorePreview({ summary, onChooseFile }: RestorePreviewProps) {
     <>
       <BackupContents
         summary={summary}
-        missingImagesMessage="Not in this file. Everything else can be restored, and any copies on this device are kept."
+        missingImagesMessage="Not in this file. Everything else can still be restored."
       />
       {hasRecords && (
         <ListGroup>
           <ListRow
             icon="git-merge-outline"
-            title="Merge keeps everything"
+            title="Merge keeps your newer work"
             subtitle="Adds the backup to this device. Where both differ, the newer entry stays."
           />
           <ListRow

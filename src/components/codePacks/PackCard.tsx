@@ -6,6 +6,7 @@ import { IconDisc } from '@/components/ui/IconDisc';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import type { CodePack } from '@/domain/codePack';
+import { useLayout } from '@/hooks/useLayout';
 
 interface PackCardProps {
   pack: Pick<CodePack, 'name' | 'changeSummary'>;
@@ -15,10 +16,11 @@ interface PackCardProps {
 }
 
 export function PackCard({ pack, versionText, isAccented, children }: PackCardProps) {
+  const { isCompact } = useLayout();
   return (
     <Card isAccented={isAccented}>
       <Row gap="md">
-        <IconDisc name="book-outline" />
+        {!isCompact && <IconDisc name="book-outline" />}
         <View style={styles.titles}>
           <Text variant="cardTitle" role="heading">
             {pack.name}
