@@ -14,10 +14,10 @@ import { compareStrings, type SyncedRecord } from './record';
 
 /** The later `updatedAt` wins. A tie goes to the greater canonical JSON. */
 function mergeRecords<T extends SyncedRecord>(left: T, right: T): T {
-  const order =
-    compareStrings(left.updatedAt, right.updatedAt) ||
-    compareStrings(serializeCanonically(left), serializeCanonically(right));
-  return order >= 0 ? left : right;
+  if (left.updatedAt !== right.updatedAt) return left.updatedAt > right.updatedAt ? left : right;
+  // Nearly every tie is an unchanged record, and plain JSON is much cheaper to produce.
+  if (JSON.stringify(left) === JSON.stringify(right)) return left;
+  return serializeCanonically(left) >= serializeCanonically(right) ? left : right;
 }
 
 function mergeRecordLists<T extends SyncedRecord & { id: string }>(left: T[], right: T[]): T[] {
