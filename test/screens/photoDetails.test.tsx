@@ -171,6 +171,15 @@ describe('a photo whose file has not arrived', () => {
     expect(screen.getByText('Not synced')).toBeOnTheScreen();
   });
 
+  test('cannot be marked up', async () => {
+    await openPhoto();
+    await pressButton('Mark up');
+    fireEvent(screen.UNSAFE_getAllByType(Image).at(-1), 'error');
+
+    expect(screen.getByText('This photo is not on this device yet')).toBeOnTheScreen();
+    expect(screen.queryByRole('img', { name: /^Drawing area/ })).toBeNull();
+  });
+
   test('replaces the placeholder once the file is there', async () => {
     const { deliverFile } = await renderMissingPhoto();
     await deliverFile();

@@ -4,12 +4,16 @@ import { renderAnnotationsSvg } from '@/report/graphics/annotationsSvg';
 
 import { MissingPhoto } from './MissingPhoto';
 import { PhotoImage } from './PhotoImage';
+import { useMissingFile } from './useMissingFile';
 
 /** The image and its overlay both fit the parent around its center, so they stay aligned. */
 export function MarkedUpPhoto({ photo, isThumbnail }: { photo: Photo; isThumbnail?: boolean }) {
+  const { isMissing, markMissing } = useMissingFile(photo.filePath);
+  if (isMissing) return <MissingPhoto isThumbnail={isThumbnail} />;
   return (
-    <PhotoImage filePath={photo.filePath} placeholder={<MissingPhoto isThumbnail={isThumbnail} />}>
+    <>
+      <PhotoImage filePath={photo.filePath} onError={markMissing} />
       {photo.annotations.length > 0 && <SvgDrawing svg={renderAnnotationsSvg(photo)} />}
-    </PhotoImage>
+    </>
   );
 }

@@ -21,6 +21,7 @@ import { renderAnnotationsSvg } from '@/report/graphics/annotationsSvg';
 import { MarkupTools } from './MarkupTools';
 import { MissingPhoto } from './MissingPhoto';
 import { PhotoImage } from './PhotoImage';
+import { useMissingFile } from './useMissingFile';
 
 export function MarkupEditor({ photo }: { photo: Photo }) {
   const navigation = useNavigation();
@@ -28,6 +29,7 @@ export function MarkupEditor({ photo }: { photo: Photo }) {
   const editInspection = useEditInspection();
   const { askConfirmation, showMessage } = useDialogs();
   const { haptics } = useServices();
+  const { isMissing, markMissing } = useMissingFile(photo.filePath);
   const [tool, setTool] = useState<AnnotationKind>('arrow');
   const markCount = formatCount(photo.annotations.length, 'mark');
   const isEmpty = photo.annotations.length === 0;
@@ -97,16 +99,20 @@ export function MarkupEditor({ photo }: { photo: Photo }) {
     >
       <DrawingLayout
         surface={
-          <DrawingSurface
-            label={`Drawing area. The photo has ${markCount}.`}
-            aspectRatio={photo.width / photo.height}
-            renderSvg={(stroke) =>
-              renderAnnotationsSvg({ ...photo, annotations: listAnnotationsWith(stroke) })
-            }
-            onStrokeEnd={finishStroke}
-          >
-            <PhotoImage filePath={photo.filePath} placeholder={<MissingPhoto />} />
-          </DrawingSurface>
+          isMissing ? (
+            <MissingPhoto />
+          ) : (
+            <DrawingSurface
+              label={`Drawing area. The photo has ${markCount}.`}
+              aspectRatio={photo.width / photo.height}
+              renderSvg={(stroke) =>
+                renderAnnotationsSvg({ ...photo, annotations: listAnnotationsWith(stroke) })
+              }
+              onStrokeEnd={finishStroke}
+            >
+              <PhotoImage filePath={photo.filePath} onError={markMissing} />
+            </DrawingSurface>
+          )
         }
         tools={<MarkupTools tool={tool} onChange={setTool} />}
       />

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { spacing } from '@/constants/theme';
+import { radius, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
 /** The photo's frame has a fixed size, so this text grows less. */
@@ -11,7 +11,13 @@ const MAX_TEXT_SCALE = 1.3;
 export function MissingPhoto({ isThumbnail = false }: { isThumbnail?: boolean }) {
   const { colors } = useTheme();
   return (
-    <View style={[styles.container, { backgroundColor: colors.surfaceMuted }]}>
+    <View
+      style={[
+        styles.container,
+        isThumbnail && styles.thumbnail,
+        { backgroundColor: colors.surfaceMuted },
+      ]}
+    >
       <Icon
         name="cloud-download-outline"
         color={colors.textSecondary}
@@ -40,6 +46,14 @@ export function MissingPhoto({ isThumbnail = false }: { isThumbnail?: boolean })
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  container: {
+    flex: 1,
+    borderRadius: radius.chip,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
+  // Clears the thumbnail's "Left out" strip.
+  thumbnail: { paddingBottom: spacing.md },
   advice: { paddingHorizontal: spacing.lg },
 });

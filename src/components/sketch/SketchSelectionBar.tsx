@@ -51,7 +51,7 @@ export function SketchSelectionBar({ editor }: { editor: SketchEditor }) {
         keyboardType={isLine ? 'numbers-and-punctuation' : 'default'}
         returnKeyType="done"
         autoCorrect={false}
-        selectTextOnFocus
+        selectTextOnFocus={!isLine}
         maxLength={MAX_SKETCH_LABEL_LENGTH}
         maxFontSizeMultiplier={DRAWING_MAX_FONT_SCALE}
         style={styles.input}
