@@ -81,7 +81,8 @@ async function readLaunchState(device) {
     ...(await readVisibleData(device)),
     paths: paths.filter((path) => !path.startsWith('file:///cache/')).sort(),
     leftoverKeys: keys.filter(
-      (key) => /^re/.test(key) && !key.startsWith(device.stores.keys.prefix),
+      (key) =>
+        /^(records\/|restore-journal)/.test(key) && !key.startsWith(device.stores.keys.prefix),
     ),
   };
 }

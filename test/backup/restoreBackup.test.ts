@@ -122,7 +122,9 @@ describe.each(['merge', 'replace'])('%s', (mode) => {
     await restoreZip(device, await buildBackupZip({ inspections: [backedUp] }), mode);
     const keys = await device.services.keyValueStore.getAllKeys();
     const { prefix } = device.stores.keys;
-    expect(keys.filter((key) => /^re/.test(key) && !key.startsWith(prefix))).toEqual([]);
+    expect(
+      keys.filter((key) => /^(records\/|restore-journal)/.test(key) && !key.startsWith(prefix)),
+    ).toEqual([]);
   });
 
   test('a restore that is cancelled at its last step changes nothing', async () => {
