@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { listImagePaths } from '@/domain/inspectionEdits';
 import { listProfileImagePaths } from '@/domain/profile';
@@ -29,8 +29,8 @@ const weighAction = (weight, type, fields = {}) => ({
 
 const actionArbitrary = fc.oneof(
   weighAction(16, 'editInspection', { name: selectName(INSPECTION_EDITS) }),
-  weighAction(3, 'editInspection', {
-    name: fc.constantFrom('photoMarkup', 'deletePhoto', 'answer'),
+  weighAction(6, 'editInspection', {
+    name: fc.constantFrom('addPhoto', 'photoMarkup', 'deletePhoto', 'answer'),
   }),
   weighAction(2, 'editProfile', { name: selectName(PROFILE_EDITS) }),
   weighAction(2, 'editSavedNotes', { name: selectName(SAVED_NOTE_EDITS) }),
@@ -39,9 +39,14 @@ const actionArbitrary = fc.oneof(
   weighAction(2, 'setOnline', { isOnline: fc.boolean() }),
   weighAction(8, 'sync'),
   weighAction(2, 'syncWithDelay', { filter: fc.constantFrom('isListed', 'isDownloaded') }),
-  weighAction(4, 'interruptSync', {
+  weighAction(2, 'interruptSync', {
+    hook: fc.constant('onRequest'),
+    firstFailure: fc.constantFrom('uploadContent', 'deleteFile'),
+    isTerminated: fc.boolean(),
+  }),
+  weighAction(3, 'interruptSync', {
     hook: fc.constantFrom('onRequest', 'onResponse'),
-    requestIndex: fc.nat(14),
+    firstFailure: fc.nat(14),
     isTerminated: fc.boolean(),
   }),
 );
@@ -100,10 +105,13 @@ const SYNC_ACTIONS = {
     await device.syncNow();
     device.connection[filter] = () => true;
   },
-  async interruptSync(device, { hook, requestIndex, isTerminated }) {
-    let requestCount = 0;
-    device.connection[hook] = () => {
-      if (requestCount++ < requestIndex) return;
+  /** `firstFailure` is the index or the operation of the request from which on all fail. */
+  async interruptSync(device, { hook, firstFailure, isTerminated }) {
+    let requestIndex = 0;
+    let isFailing = false;
+    device.connection[hook] = (operation) => {
+      isFailing ||= [requestIndex++, operation].includes(firstFailure);
+      if (!isFailing) return;
       if (isTerminated) device.failWrites();
       throw new Error('The connection was lost');
     };
