@@ -38,7 +38,10 @@ export function simulateTextScale(fontScale: number): void {
 
 /** react-native-safe-area-context reads the insets from the padding of a hidden element. */
 export function simulateNotch(): void {
-  addStyleRule('[style*="safe-area-inset"] { padding: 47px 0 34px !important; }');
+  addStyleRule(`[style*="safe-area-inset"] {
+    padding: 47px 0 34px !important;
+    @media (orientation: landscape) and (max-height: 500px) { padding: 0 47px 21px !important; }
+  }`);
 }
 
 /** react-native-web takes any scroll for a drag, so it blurs a field that scrolls into view. */

@@ -66,9 +66,7 @@ export async function passRemainingItems(page: Page): Promise<void> {
   }
 }
 
-/** Starts and ends on the Report tab. */
-export async function signInspection(page: Page, signer: 'Inspector' | 'Client'): Promise<void> {
-  await getButton(page, new RegExp(`^${signer} signature`)).click();
+export async function drawSignature(page: Page): Promise<void> {
   const canvas = page.getByTestId('signature-canvas');
   await canvas.hover({ position: { x: 40, y: 120 } });
   await page.mouse.down();
@@ -76,6 +74,12 @@ export async function signInspection(page: Page, signer: 'Inspector' | 'Client')
     await canvas.hover({ position: { x: 40 + step * 28, y: step % 2 ? 60 : 120 } });
   }
   await page.mouse.up();
+}
+
+/** Starts and ends on the Report tab. */
+export async function signInspection(page: Page, signer: 'Inspector' | 'Client'): Promise<void> {
+  await getButton(page, new RegExp(`^${signer} signature`)).click();
+  await drawSignature(page);
   await getButton(page, 'Save signature').click();
   await getButton(page, new RegExp(`^${signer} signature, Signed`)).waitFor();
 }
