@@ -122,6 +122,9 @@ export const fonts = { regular: 'Inter-Regular', semiBold: 'Inter-SemiBold', bol
 
 /** Text follows the system size up to this multiple. */
 export const MAX_FONT_SCALE = 2;
+/** Headers and footers do not scroll, so their text grows less, to leave room for the content. */
+export const HEADER_MAX_FONT_SCALE = 1.3;
+export const FOOTER_MAX_FONT_SCALE = 1.5;
 
 export const typography = {
   display: { fontFamily: fonts.bold, fontSize: 52, lineHeight: 60, letterSpacing: -1.5 },

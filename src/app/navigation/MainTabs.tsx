@@ -4,15 +4,16 @@ import { InspectionsScreen } from '../screens/InspectionsScreen';
 import { ReferenceScreen } from '../screens/ReferenceScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import type { MainTabParams } from './routes';
-import { TabBar } from './TabBar';
+import { TabBar, useTabBarPosition } from './TabBar';
 
 const Tabs = createBottomTabNavigator<MainTabParams>();
 
 export function MainTabs() {
+  const tabBarPosition = useTabBarPosition();
   return (
     <Tabs.Navigator
       tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, tabBarPosition }}
     >
       <Tabs.Screen name="Inspections" component={InspectionsScreen} />
       <Tabs.Screen name="Reference" component={ReferenceScreen} />

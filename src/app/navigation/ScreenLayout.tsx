@@ -1,20 +1,26 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { Platform, StyleSheet } from 'react-native';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
 import { InspectionScope } from '@/components/inspection/InspectionScope';
 import { DialogProvider } from '@/components/ui/DialogProvider';
+import { useTheme } from '@/hooks/useTheme';
 
 interface ScreenLayoutProps {
   params: object | undefined;
+  isModal: boolean;
   children: ReactNode;
 }
 
 /** Wraps every stack screen. A route with an `inspectionId` gets that inspection opened for it. */
-export function ScreenLayout({ params, children }: ScreenLayoutProps) {
-  return (
+export function ScreenLayout({ params, isModal, children }: ScreenLayoutProps) {
+  const { colors } = useTheme();
+  const screen = (
     <DialogProvider>
-      <SafeAreaView edges={['left', 'right']} style={styles.fill}>
+      <SafeAreaView
+        edges={['left', 'right']}
+        style={[styles.fill, { backgroundColor: colors.surface }]}
+      >
         {params && 'inspectionId' in params ? (
           <InspectionScope inspectionId={String(params.inspectionId)}>{children}</InspectionScope>
         ) : (
@@ -23,6 +29,8 @@ export function ScreenLayout({ params, children }: ScreenLayoutProps) {
       </SafeAreaView>
     </DialogProvider>
   );
+  // An iOS modal lies outside the root provider's view, whose insets then miss a rotation.
+  return isModal && Platform.OS === 'ios' ? <SafeAreaProvider>{screen}</SafeAreaProvider> : screen;
 }
 
 const styles = StyleSheet.create({

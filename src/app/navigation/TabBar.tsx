@@ -5,6 +5,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { radius, sizes, spacing } from '@/constants/theme';
+import { useLayout } from '@/hooks/useLayout';
 import { useTheme } from '@/hooks/useTheme';
 
 const TAB_ICONS: Record<string, { selected: IconName; unselected: IconName }> = {
@@ -20,16 +21,22 @@ const TAB_ICONS: Record<string, { selected: IconName; unselected: IconName }> = 
 /** Four labels must fit across 320 pt. iOS shows a larger copy on a long press. */
 const LABEL_MAX_FONT_SCALE = 1.25;
 
+/** A phone in landscape has no height to spare, so its tabs stand at the side. */
+export function useTabBarPosition(): 'left' | 'bottom' {
+  return useLayout().isShort ? 'left' : 'bottom';
+}
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { colors } = useTheme();
+  const isVertical = useTabBarPosition() === 'left';
   const barStyle = {
     backgroundColor: colors.surface,
-    borderTopColor: colors.border,
+    borderColor: colors.border,
     paddingBottom: insets.bottom,
   };
   return (
-    <View style={[styles.bar, barStyle]}>
-      <View role="tablist" style={styles.tabs}>
+    <View style={[isVertical ? styles.sideBar : styles.bottomBar, barStyle]}>
+      <View role="tablist" style={!isVertical && styles.tabRow}>
         {state.routes.map(({ key, name }, index) => {
           const isSelected = index === state.index;
           const icon = TAB_ICONS[name]?.[isSelected ? 'selected' : 'unselected'];
@@ -43,7 +50,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               accessibilityShowsLargeContentViewer
               accessibilityLargeContentTitle={name}
               onPress={() => navigation.navigate(name)}
-              style={styles.tab}
+              style={[styles.tab, !isVertical && styles.tabInRow]}
             >
               <View
                 style={[styles.pill, isSelected && { backgroundColor: colors.primaryTintStrong }]}
@@ -62,9 +69,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 }
 
 const styles = StyleSheet.create({
-  bar: { borderTopWidth: 1, alignItems: 'center' },
-  tabs: { flexDirection: 'row', width: '100%', maxWidth: sizes.contentWidth },
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  bottomBar: { borderTopWidth: 1, alignItems: 'center' },
+  sideBar: { borderRightWidth: 1, justifyContent: 'center', paddingHorizontal: spacing.sm },
+  tabRow: { flexDirection: 'row', width: '100%', maxWidth: sizes.contentWidth },
+  tabInRow: { flex: 1 },
+  tab: { alignItems: 'center', gap: 2, paddingTop: spacing.sm, paddingBottom: spacing.xs },
   pill: {
     width: 60,
     height: 32,

@@ -1,10 +1,11 @@
 import { BackupOverview } from '@/components/backup/BackupOverview';
 import { CreatedBackupDetails } from '@/components/backup/CreatedBackupDetails';
 import { describeBackupFailure } from '@/components/backup/failureText';
-import { ProgressScreen } from '@/components/backup/ProgressScreen';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { ButtonGroup } from '@/components/ui/ButtonGroup';
 import { Header } from '@/components/ui/Header';
+import { ProgressScreen } from '@/components/ui/ProgressScreen';
 import { Screen } from '@/components/ui/Screen';
 import { useBackup } from '@/hooks/useBackup';
 
@@ -32,10 +33,10 @@ export function BackupScreen() {
         key="ready"
         header={header}
         footer={
-          <>
+          <ButtonGroup>
             <Button label="Share backup" icon="share-outline" onPress={shareBackup} />
             <Button label="Save to a folder" variant="link" onPress={saveBackup} />
-          </>
+          </ButtonGroup>
         }
       >
         <CreatedBackupDetails backup={state.backup} />

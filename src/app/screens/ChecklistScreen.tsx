@@ -1,12 +1,12 @@
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { ChecklistProgress } from '@/components/checklist/ChecklistProgress';
 import { ChecklistSection } from '@/components/checklist/ChecklistSection';
 import { OrphanedItems } from '@/components/checklist/OrphanedItems';
 import { Screen } from '@/components/ui/Screen';
+import type { ScrollHandle } from '@/components/ui/ScreenScrollView';
 import { UndoBar } from '@/components/ui/UndoBar';
 import { spacing } from '@/constants/theme';
 import { findNextUnanswered, listSections } from '@/domain/checklist';
@@ -21,7 +21,7 @@ export function ChecklistScreen() {
   const getInspection = useGetInspection();
   const { passedItemIds, passRest, undoPassRest, dismissUndo } = usePassRest();
   const isMotionReduced = useReducedMotion();
-  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const scrollRef = useRef<ScrollHandle>(null);
   const contentRef = useRef<View>(null);
   const rowViewsRef = useRef(new Map<string, View | null>());
   const shownItemIdRef = useRef<string>(undefined);

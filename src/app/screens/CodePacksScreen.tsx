@@ -1,12 +1,13 @@
 import { useEffect, useRef } from 'react';
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { AvailablePackCard } from '@/components/codePacks/AvailablePackCard';
 import { InstalledPackCard } from '@/components/codePacks/InstalledPackCard';
 import { PackRequestBanner } from '@/components/codePacks/PackRequestBanner';
 import { Button } from '@/components/ui/Button';
+import { ButtonGroup } from '@/components/ui/ButtonGroup';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
+import type { ScrollHandle } from '@/components/ui/ScreenScrollView';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Text } from '@/components/ui/Text';
 import { useLatestPacks } from '@/hooks/useCodePacks';
@@ -14,7 +15,7 @@ import { usePackUpdates } from '@/hooks/usePackUpdates';
 
 export function CodePacksScreen() {
   const installedPacks = useLatestPacks();
-  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const scrollRef = useRef<ScrollHandle>(null);
   const { hasRegistry, updates, request, cancelRequest, checkForUpdates, downloadPack } =
     usePackUpdates();
   const isRunning = request?.status === 'running';
@@ -26,7 +27,7 @@ export function CodePacksScreen() {
   }, [isChecking, request]);
 
   const footer = (
-    <>
+    <ButtonGroup>
       {isRunning && <Button label="Cancel" variant="link" onPress={cancelRequest} />}
       <Button
         label={isChecking ? 'Checking' : 'Check for updates'}
@@ -36,7 +37,7 @@ export function CodePacksScreen() {
         isDisabled={isRunning && !isChecking}
         onPress={checkForUpdates}
       />
-    </>
+    </ButtonGroup>
   );
 
   return (

@@ -1,13 +1,10 @@
-import { StyleSheet, View } from 'react-native';
-
 import { InspectionStatusTag } from '@/components/inspections/InspectionStatusTag';
 import { ReportActions } from '@/components/report/ReportActions';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
-import { ProgressBar } from '@/components/ui/ProgressBar';
+import { ProgressScreen } from '@/components/ui/ProgressScreen';
 import { Screen } from '@/components/ui/Screen';
-import { spacing } from '@/constants/theme';
 import { useServices } from '@/contexts/appContexts';
 import { getInspectionStatus } from '@/domain/inspectionStatus';
 import { formatCount, formatFileSize } from '@/domain/text';
@@ -24,20 +21,14 @@ export function ReportPreviewScreen({ navigation }: ScreenProps<'ReportPreview'>
 
   if (state.status === 'generating') {
     return (
-      <Screen
+      <ProgressScreen
         header={plainHeader}
-        footer={<Button variant="secondary" label="Cancel" onPress={navigation.goBack} />}
-      >
-        <EmptyState
-          icon="document-text-outline"
-          title="Generating the PDF"
-          message="This works without a signal."
-        >
-          <View style={styles.progress}>
-            <ProgressBar label="Generating the PDF" fraction={state.fraction} />
-          </View>
-        </EmptyState>
-      </Screen>
+        icon="document-text-outline"
+        title="Generating the PDF"
+        message="This works without a signal."
+        fraction={state.fraction}
+        onCancel={navigation.goBack}
+      />
     );
   }
 
@@ -74,7 +65,3 @@ export function ReportPreviewScreen({ navigation }: ScreenProps<'ReportPreview'>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  progress: { width: 240, marginTop: spacing.sm },
-});

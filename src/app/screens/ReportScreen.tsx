@@ -1,20 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { NextServiceCard } from '@/components/report/NextServiceCard';
 import { ReadinessList } from '@/components/report/ReadinessList';
 import { ResultCard } from '@/components/report/ResultCard';
 import { SignatureTile } from '@/components/report/SignatureTile';
 import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeading } from '@/components/ui/SectionHeading';
-import { spacing } from '@/constants/theme';
 import { useServices } from '@/contexts/appContexts';
 import { useDialogs } from '@/contexts/dialogContext';
 import { listReportWarnings } from '@/domain/reportWarnings';
 import { useExclusiveTask } from '@/hooks/useExclusiveTask';
 import { useInspection } from '@/hooks/useInspection';
-import { useLayout } from '@/hooks/useLayout';
 import { useProfile } from '@/hooks/useProfile';
 import { listMissingImagePaths } from '@/services/report/generateReport';
 
@@ -25,7 +24,6 @@ export function ReportScreen() {
   const profile = useProfile();
   const { askConfirmation } = useDialogs();
   const { runTask } = useExclusiveTask();
-  const { fontScale } = useLayout();
 
   async function confirmAndGenerate(): Promise<void> {
     const missingPaths = await listMissingImagePaths(files, inspection, profile);
@@ -55,16 +53,15 @@ export function ReportScreen() {
       <ResultCard inspection={inspection} />
       <ReadinessList inspection={inspection} />
       <SectionHeading title="Signatures" />
-      <View style={[styles.signatures, fontScale <= 1.5 && styles.sideBySide]}>
+      <Row canWrap gap="md" style={styles.signatures}>
         <SignatureTile inspection={inspection} signer="inspector" />
         <SignatureTile inspection={inspection} signer="client" />
-      </View>
+      </Row>
       <NextServiceCard inspection={inspection} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  signatures: { gap: spacing.md },
-  sideBySide: { flexDirection: 'row' },
+  signatures: { alignItems: 'stretch' },
 });

@@ -1,12 +1,12 @@
 import { usePreventRemove } from '@react-navigation/native';
 
 import { describeRestoreFailure } from '@/components/backup/failureText';
-import { ProgressScreen } from '@/components/backup/ProgressScreen';
 import { RestoreActions } from '@/components/backup/RestoreActions';
 import { RestorePreview } from '@/components/backup/RestorePreview';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
+import { ProgressScreen } from '@/components/ui/ProgressScreen';
 import { Screen } from '@/components/ui/Screen';
 import { useDialogs } from '@/contexts/dialogContext';
 import { formatCount } from '@/domain/text';

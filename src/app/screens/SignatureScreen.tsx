@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
 import { SignaturePadLayout } from '@/components/report/SignaturePadLayout';
-import { ListGroup } from '@/components/ui/ListGroup';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useInspectionSelector } from '@/hooks/useInspection';
 import { useProfile } from '@/hooks/useProfile';
@@ -26,9 +25,7 @@ export function SignatureScreen({ route }: ScreenProps<'Signature'>) {
       }}
     >
       {isInspector && (
-        <ListGroup>
-          <SwitchRow title="Keep for next time" isOn={shouldKeep} onChange={setShouldKeep} />
-        </ListGroup>
+        <SwitchRow title="Keep for next time" isOn={shouldKeep} onChange={setShouldKeep} />
       )}
     </SignaturePadLayout>
   );

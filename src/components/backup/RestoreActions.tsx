@@ -1,4 +1,5 @@
 import { Button } from '@/components/ui/Button';
+import { ButtonGroup } from '@/components/ui/ButtonGroup';
 import { useStores } from '@/contexts/appContexts';
 import { useDialogs } from '@/contexts/dialogContext';
 import type { Backup } from '@/domain/backup';
@@ -36,9 +37,9 @@ export function RestoreActions({ backup, onRestore }: RestoreActionsProps) {
 
   if (!hasRecords) return <Button label="Restore" onPress={() => onRestore('replace')} />;
   return (
-    <>
+    <ButtonGroup>
       <Button label="Merge" icon="git-merge-outline" onPress={() => onRestore('merge')} />
       <Button label="Replace" variant="dangerLink" onPress={confirmReplace} />
-    </>
+    </ButtonGroup>
   );
 }

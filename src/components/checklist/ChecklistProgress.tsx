@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import { HEADER_MAX_FONT_SCALE } from '@/components/ui/Header';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { StatusMeter } from '@/components/ui/StatusMeter';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { sizes, spacing } from '@/constants/theme';
+import { HEADER_MAX_FONT_SCALE, sizes, spacing } from '@/constants/theme';
 import { useInspectionId } from '@/contexts/appContexts';
 import { listApplicableItems } from '@/domain/checklist';
 import { countStatuses, formatProgress } from '@/domain/result';
@@ -25,7 +24,7 @@ export function ChecklistProgress({ onNextUnanswered }: { onNextUnanswered(): vo
   const actionLabel = isComplete ? 'Sign and send' : 'Next unanswered';
   const openReport = () => navigation.navigate('Inspection', { inspectionId, screen: 'Report' });
   return (
-    <View style={{ backgroundColor: colors.surface }}>
+    <View style={[styles.bar, { backgroundColor: colors.surface, borderColor: colors.border }]}>
       <View style={styles.column}>
         <Row isSpread>
           <Text variant="label" maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
@@ -55,6 +54,7 @@ export function ChecklistProgress({ onNextUnanswered }: { onNextUnanswered(): vo
 }
 
 const styles = StyleSheet.create({
+  bar: { borderBottomWidth: 1 },
   column: {
     width: '100%',
     maxWidth: sizes.contentWidth,

@@ -39,24 +39,23 @@ export function ItemTitle({ item, onPickPhotos, onClearStatus }: ItemTitleProps)
       <Text variant="cardTitle" style={styles.label}>
         {item.label}
       </Text>
-      <View style={styles.menuButton}>
-        <IconButton
-          icon="ellipsis-vertical"
-          color="textSecondary"
-          label={`Options: ${item.label}`}
-          onPress={openMenu}
-        />
-      </View>
+      <IconButton
+        icon="ellipsis-vertical"
+        color="textSecondary"
+        label={`Options: ${item.label}`}
+        onPress={openMenu}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start' },
-  label: { flex: 1 },
-  menuButton: {
-    marginVertical: -spacing.md - 1,
+  // The row reaches into the card's padding, so the button's whole target is inside its parent.
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    marginVertical: -spacing.md,
     marginRight: -spacing.lg,
-    marginLeft: -spacing.sm,
   },
+  label: { flex: 1, paddingVertical: spacing.md, marginRight: -spacing.sm },
 });

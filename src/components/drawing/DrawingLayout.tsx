@@ -27,7 +27,12 @@ export function DrawingLayout({ surface, tools }: DrawingLayoutProps) {
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  container: {
+    flex: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
   landscape: { flexDirection: 'row' },
   sideTools: { flexGrow: 0, width: 340, maxHeight: '100%', alignSelf: 'center' },
   bottomTools: {

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { HEADER_MAX_FONT_SCALE, HeaderFrame } from '@/components/ui/Header';
+import { HeaderFrame } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { StatusBadge } from '@/components/ui/StatusBadge';
 import { Text } from '@/components/ui/Text';
@@ -17,7 +17,7 @@ function ResultBadge() {
   const result = useInspectionSelector(computeOverallResult);
   return (
     <View accessible role="status" aria-label={`Overall result: ${STATUS_LABELS[result]}`}>
-      <StatusBadge status={result} maxFontScale={HEADER_MAX_FONT_SCALE} />
+      <StatusBadge status={result} />
     </View>
   );
 }
@@ -27,17 +27,16 @@ export function InspectionHeader() {
   const details = useInspectionSelector((inspection) => inspection.details);
   const openMenu = useInspectionMenu();
   const { isCompact } = useLayout();
-  const textProps = { numberOfLines: 2, maxFontSizeMultiplier: HEADER_MAX_FONT_SCALE };
   return (
     <HeaderFrame kind="pushed">
       <View style={styles.titles}>
-        <Text role="heading" variant="cardTitle" {...textProps}>
+        <Text role="heading" variant="cardTitle" numberOfLines={2}>
           {splitAddress(details.address).street}
         </Text>
         {isCompact ? (
           <ResultBadge />
         ) : (
-          <Text variant="secondary" color="textSecondary" {...textProps}>
+          <Text variant="secondary" color="textSecondary" numberOfLines={2}>
             {SYSTEM_TYPE_LABELS[details.systemType]} · {details.codePackName}
           </Text>
         )}

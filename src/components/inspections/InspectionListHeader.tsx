@@ -4,20 +4,24 @@ import { useStore } from 'zustand';
 import { BackupReminder } from '@/components/backup/BackupReminder';
 import { FreeUseBanner } from '@/components/purchase/FreeUseBanner';
 import { Banner } from '@/components/ui/Banner';
-import { SegmentedControl, type Option } from '@/components/ui/SegmentedControl';
+import { Chip } from '@/components/ui/Chip';
+import { Row } from '@/components/ui/Row';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { spacing } from '@/constants/theme';
 import { useStores } from '@/contexts/appContexts';
 import type { InspectionFilter } from '@/domain/inspectionSearch';
 import { INSPECTION_STATUS_LABELS, INSPECTION_STATUSES } from '@/domain/inspectionStatus';
 import { formatCount } from '@/domain/text';
+import { useLayout } from '@/hooks/useLayout';
 
+import { FilterButton } from './FilterButton';
 import { SearchField } from './SearchField';
 
-const FILTER_OPTIONS: Option<InspectionFilter>[] = [
-  { value: 'all', label: 'All' },
-  ...INSPECTION_STATUSES.map((value) => ({ value, label: INSPECTION_STATUS_LABELS[value] })),
-  { value: 'due', label: 'Due' },
-];
+const FILTER_LABELS = { all: 'All', ...INSPECTION_STATUS_LABELS, due: 'Due' };
+const FILTER_OPTIONS = (['all', ...INSPECTION_STATUSES, 'due'] as const).map((value) => ({
+  value,
+  label: FILTER_LABELS[value],
+}));
 
 interface InspectionListHeaderProps {
   hasInspections: boolean;
@@ -35,6 +39,9 @@ export function InspectionListHeader({
   onFilterChange,
 }: InspectionListHeaderProps) {
   const { index, savedNotes } = useStores();
+  const { isCompact, isShort } = useLayout();
+  const hasFilterRow = !isCompact && !isShort;
+  const filterProps = { options: FILTER_OPTIONS, value: filter, onChange: onFilterChange };
   const unreadableCount = useStore(index.state, (state) => state.unreadableIds.length);
   const unreadableNames = [
     ...(unreadableCount > 0 ? [formatCount(unreadableCount, 'inspection')] : []),
@@ -44,13 +51,22 @@ export function InspectionListHeader({
     <View style={styles.header}>
       {hasInspections && (
         <>
-          <SearchField query={query} onChange={onQueryChange} />
-          <SegmentedControl
-            role="radio"
-            options={FILTER_OPTIONS}
-            value={filter}
-            onChange={onFilterChange}
-          />
+          <Row>
+            <SearchField query={query} onChange={onQueryChange} />
+            {!hasFilterRow && <FilterButton {...filterProps} />}
+          </Row>
+          {hasFilterRow && <SegmentedControl role="radio" {...filterProps} />}
+          {!hasFilterRow && filter !== 'all' && (
+            <Row>
+              <Chip
+                isAccented
+                icon="close"
+                label={FILTER_LABELS[filter]}
+                accessibilityLabel={`Remove filter: ${FILTER_LABELS[filter]}`}
+                onPress={() => onFilterChange('all')}
+              />
+            </Row>
+          )}
         </>
       )}
       {unreadableNames.length > 0 && (

@@ -47,7 +47,7 @@ export function SearchField({ query, onChange }: SearchFieldProps) {
 }
 
 const styles = StyleSheet.create({
-  container: { justifyContent: 'center' },
+  container: { flex: 1, justifyContent: 'center' },
   input: { paddingLeft: sizes.touchTarget, paddingRight: sizes.touchTarget },
   icon: { position: 'absolute', left: spacing.lg, pointerEvents: 'none' },
   clearButton: { position: 'absolute', right: spacing.xs },

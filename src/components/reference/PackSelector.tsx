@@ -1,7 +1,6 @@
 import { StyleSheet } from 'react-native';
 
 import { toPackOption } from '@/components/inspection/packOptions';
-import { HEADER_MAX_FONT_SCALE } from '@/components/ui/Header';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -38,7 +37,7 @@ export function PackSelector({ packs, activePack, onChange }: PackSelectorProps)
       onPress={choosePack}
       style={[styles.button, { borderColor: colors.inputBorder }]}
     >
-      <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
+      <Text variant="label" numberOfLines={1}>
         {activePack.name}
       </Text>
       <Icon name="chevron-down" color={colors.text} size={18} />

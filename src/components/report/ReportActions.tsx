@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { ButtonGroup } from '@/components/ui/ButtonGroup';
 import { Row } from '@/components/ui/Row';
 import { useLayout } from '@/hooks/useLayout';
 import { useReportDelivery } from '@/hooks/useReportDelivery';
@@ -10,7 +11,7 @@ export function ReportActions({ report }: { report: GeneratedReport }) {
   const { emailReport, shareReport, saveReport } = useReportDelivery(report);
   const { isCompact } = useLayout();
   return (
-    <>
+    <ButtonGroup>
       <Row>
         <Button
           variant="secondary"
@@ -28,7 +29,7 @@ export function ReportActions({ report }: { report: GeneratedReport }) {
         />
       </Row>
       <Button icon="mail-outline" label="Email" onPress={emailReport} />
-    </>
+    </ButtonGroup>
   );
 }
 

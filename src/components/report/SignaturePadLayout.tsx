@@ -3,6 +3,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { ButtonGroup } from '@/components/ui/ButtonGroup';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
@@ -19,7 +20,7 @@ interface SignaturePadLayoutProps {
   title: string;
   subtitle: string;
   onSave(pngBase64: string): Promise<void>;
-  /** Shown below the pad. */
+  /** Shown in the footer, before the button. */
   children?: ReactNode;
 }
 
@@ -63,7 +64,14 @@ export function SignaturePadLayout({ title, subtitle, onSave, children }: Signat
         />
       }
       footer={
-        <Button label="Save signature" isBusy={isRunning} onPress={() => runTask(saveSignature)} />
+        <ButtonGroup>
+          {children}
+          <Button
+            label="Save signature"
+            isBusy={isRunning}
+            onPress={() => runTask(saveSignature)}
+          />
+        </ButtonGroup>
       }
     >
       <View style={styles.column}>
@@ -79,7 +87,6 @@ export function SignaturePadLayout({ title, subtitle, onSave, children }: Signat
             onStrokeEnd={() => setHasInk(true)}
           />
         </View>
-        {children}
       </View>
     </Screen>
   );
@@ -92,9 +99,8 @@ const styles = StyleSheet.create({
     maxWidth: sizes.contentWidth,
     alignSelf: 'center',
     justifyContent: 'center',
-    gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.md,
+    paddingVertical: spacing.sm,
   },
   paper: {
     flex: 1,

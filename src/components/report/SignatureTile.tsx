@@ -12,6 +12,7 @@ import type { Inspection, Signer } from '@/domain/inspection';
 import { deleteSignature, findPrintedSignature, findSignature } from '@/domain/signatures';
 import { useExclusiveTask } from '@/hooks/useExclusiveTask';
 import { useEditInspection } from '@/hooks/useInspection';
+import { useLayout } from '@/hooks/useLayout';
 import { useProfile } from '@/hooks/useProfile';
 import { SIGNATURE_FAILURE, useSignatureStorage } from '@/hooks/useSignatureStorage';
 import { useTheme } from '@/hooks/useTheme';
@@ -20,6 +21,8 @@ import { SignatureImage } from './SignatureImage';
 
 const SIGNER_LABELS: Record<Signer, string> = { inspector: 'Inspector', client: 'Client' };
 const PICTURE_HEIGHT = 52;
+/** At the default text size. A tile that lacks this width gets a row of its own. */
+const MIN_TILE_WIDTH = 130;
 
 function describeSignature(inspection: Inspection, signer: Signer, hasSavedSignature: boolean) {
   const printedSignature = findPrintedSignature(inspection, signer);
@@ -32,6 +35,7 @@ function describeSignature(inspection: Inspection, signer: Signer, hasSavedSigna
 export function SignatureTile({ inspection, signer }: { inspection: Inspection; signer: Signer }) {
   const navigation = useNavigation();
   const { colors, statusColors } = useTheme();
+  const { fontScale } = useLayout();
   const { files } = useServices();
   const { askChoice, showMessage } = useDialogs();
   const editInspection = useEditInspection();
@@ -79,6 +83,7 @@ export function SignatureTile({ inspection, signer }: { inspection: Inspection; 
       action={{ label: `${title}, ${description}`, onPress: () => runTask(handlePress) }}
       style={[
         styles.tile,
+        { flexBasis: MIN_TILE_WIDTH * fontScale },
         !printedSignature && { borderStyle: 'dashed', backgroundColor: colors.primaryTint },
       ]}
     >
@@ -106,7 +111,7 @@ export function SignatureTile({ inspection, signer }: { inspection: Inspection; 
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    flexBasis: 130,
+    flexShrink: 1,
     minHeight: 132,
     alignItems: 'center',
     gap: 2,

@@ -13,7 +13,7 @@ interface SiteCardHeadingProps {
 }
 
 export function SiteCardHeading({ icon, title, subtitle }: SiteCardHeadingProps) {
-  const { isCompact } = useLayout();
+  const { isCompact, isNarrow } = useLayout();
   const subtitleText = (
     <Text variant="secondary" color="textSecondary">
       {subtitle}
@@ -22,7 +22,7 @@ export function SiteCardHeading({ icon, title, subtitle }: SiteCardHeadingProps)
   return (
     <>
       <Row gap="md">
-        <IconDisc name={icon} />
+        {!isNarrow && <IconDisc name={icon} />}
         <View style={styles.text}>
           <Text variant="cardTitle" role="heading">
             {title}

@@ -20,7 +20,7 @@ interface BannerProps {
 
 export function Banner({ title, message, tone = 'info', icon, action }: BannerProps) {
   const theme = useTheme();
-  const { isCompact } = useLayout();
+  const { isCompact, isNarrow } = useLayout();
   const { tint, onTint } = getToneColors(theme, tone);
   const ink = tone === 'info' ? theme.colors.text : onTint;
   const isActionBelow = isCompact || message !== undefined;
@@ -35,7 +35,7 @@ export function Banner({ title, message, tone = 'info', icon, action }: BannerPr
     <View aria-live="polite" style={[styles.banner, { backgroundColor: tint }]}>
       <Row gap="md">
         <Row gap="md" style={styles.content}>
-          <Icon name={icon ?? TONE_ICONS[tone]} color={ink} />
+          {!isNarrow && <Icon name={icon ?? TONE_ICONS[tone]} color={ink} />}
           <View style={styles.text}>
             <Text variant="label" style={{ color: ink }}>
               {title}
@@ -49,7 +49,9 @@ export function Banner({ title, message, tone = 'info', icon, action }: BannerPr
         </Row>
         {!isActionBelow && actionButton}
       </Row>
-      {isActionBelow && action && <View style={styles.actionBelow}>{actionButton}</View>}
+      {isActionBelow && action && (
+        <View style={[styles.actionBelow, !isNarrow && styles.indented]}>{actionButton}</View>
+      )}
     </View>
   );
 }
@@ -64,5 +66,6 @@ const styles = StyleSheet.create({
   content: { flex: 1, alignItems: 'flex-start', paddingVertical: spacing.md },
   text: { flex: 1, gap: 2, paddingTop: 2 },
   action: { justifyContent: 'center' },
-  actionBelow: { alignItems: 'flex-start', marginTop: -spacing.md, paddingLeft: 34 },
+  actionBelow: { alignItems: 'flex-start', marginTop: -spacing.md },
+  indented: { paddingLeft: 34 },
 });

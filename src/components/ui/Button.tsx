@@ -1,6 +1,7 @@
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { radius, sizes, spacing, type Theme } from '@/constants/theme';
+import { useLayout } from '@/hooks/useLayout';
 import { useTheme } from '@/hooks/useTheme';
 
 import { Icon, type IconName } from './Icon';
@@ -43,6 +44,7 @@ export function Button({
   style,
 }: ButtonProps) {
   const { fill, edge, ink } = getButtonColors(useTheme(), variant);
+  const { isNarrow } = useLayout();
   const isLink = variant === 'link' || variant === 'dangerLink';
   return (
     <Touchable
@@ -58,7 +60,7 @@ export function Button({
       ]}
     >
       {isBusy && <ActivityIndicator color={ink} />}
-      {icon && !isBusy && <Icon name={icon} color={ink} size={isLink ? 20 : 22} />}
+      {icon && !isBusy && !isNarrow && <Icon name={icon} color={ink} size={isLink ? 20 : 22} />}
       <Text variant={isLink ? 'bodyStrong' : 'cardTitle'} isCentered style={{ color: ink }}>
         {label}
       </Text>

@@ -6,6 +6,7 @@ import { formatLongDate, getToday } from '@/domain/dates';
 
 import { Field, type FieldProps } from './Field';
 import { FieldButton } from './FieldButton';
+import { ScrollIntoView } from './ScrollIntoView';
 
 interface DateFieldProps extends FieldProps {
   /** A calendar date. */
@@ -29,14 +30,13 @@ export function DateField({ value, onChange, ...fieldProps }: DateFieldProps) {
         }}
       />
       {isOpen && (
-        <DatePicker
-          value={value ?? getToday()}
-          onSelect={(date) => {
-            setIsOpen(false);
-            onChange(date);
-          }}
-          onDismiss={() => setIsOpen(false)}
-        />
+        <ScrollIntoView>
+          <DatePicker
+            value={value ?? getToday()}
+            onSelect={onChange}
+            onDismiss={() => setIsOpen(false)}
+          />
+        </ScrollIntoView>
       )}
     </Field>
   );

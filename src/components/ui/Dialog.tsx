@@ -5,11 +5,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, spacing } from '@/constants/theme';
 import type { DialogText } from '@/contexts/dialogContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useLayout } from '@/hooks/useLayout';
 import { useTheme } from '@/hooks/useTheme';
 
 import { IconDisc } from './IconDisc';
 import { Text } from './Text';
 import { getToneColors, TONE_ICONS } from './tones';
+
+/** At the default text size. */
+const DIALOG_WIDTH = 380;
 
 interface DialogProps extends DialogText {
   onDismiss(): void;
@@ -20,6 +25,8 @@ interface DialogProps extends DialogText {
 export function Dialog({ title, message, tone = 'info', icon, onDismiss, children }: DialogProps) {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
+  const { isNarrow, isShort, fontScale } = useLayout();
+  useAnnouncement(`${title}\n${message}`);
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -46,9 +53,18 @@ export function Dialog({ title, message, tone = 'info', icon, onDismiss, childre
           aria-label={title}
           aria-live="assertive"
           onAccessibilityEscape={onDismiss}
-          style={[styles.dialog, { backgroundColor: theme.colors.surface }]}
+          style={[
+            styles.dialog,
+            { backgroundColor: theme.colors.surface, maxWidth: DIALOG_WIDTH * fontScale },
+          ]}
         >
-          <IconDisc name={icon ?? TONE_ICONS[tone]} size={60} colors={getToneColors(theme, tone)} />
+          {!isNarrow && !isShort && (
+            <IconDisc
+              name={icon ?? TONE_ICONS[tone]}
+              size={60}
+              colors={getToneColors(theme, tone)}
+            />
+          )}
           <Text variant="heading" role="heading" isCentered>
             {title}
           </Text>
@@ -71,7 +87,6 @@ const styles = StyleSheet.create({
   },
   dialog: {
     width: '100%',
-    maxWidth: 380,
     alignItems: 'center',
     gap: spacing.md,
     padding: spacing.lg + spacing.xs,

@@ -2,11 +2,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
+import { useLayout } from '@/hooks/useLayout';
 import { useTheme } from '@/hooks/useTheme';
 
 import type { IconName } from './Icon';
 import { IconDisc } from './IconDisc';
 import { Text } from './Text';
+
+/** At the default text size. */
+const MESSAGE_WIDTH = 320;
 
 interface EmptyStateProps {
   icon: IconName;
@@ -19,17 +23,21 @@ interface EmptyStateProps {
 /** Fills the space of content that is absent: nothing yet, no match, or an error. */
 export function EmptyState({ icon, title, message, children }: EmptyStateProps) {
   const { colors } = useTheme();
+  const { isNarrow, isShort, fontScale } = useLayout();
+  const hasRoomForIcon = !isNarrow && !isShort;
   return (
-    <View style={styles.container}>
-      <IconDisc
-        name={icon}
-        size={80}
-        colors={{ tint: colors.primaryTintStrong, onTint: colors.link }}
-      />
+    <View style={[styles.container, hasRoomForIcon && styles.padded]}>
+      {hasRoomForIcon && (
+        <IconDisc
+          name={icon}
+          size={80}
+          colors={{ tint: colors.primaryTintStrong, onTint: colors.link }}
+        />
+      )}
       <Text variant="heading" role="heading" isCentered>
         {title}
       </Text>
-      <Text color="textSecondary" isCentered style={styles.message}>
+      <Text color="textSecondary" isCentered style={{ maxWidth: MESSAGE_WIDTH * fontScale }}>
         {message}
       </Text>
       {children}
@@ -43,7 +51,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.md,
-    paddingVertical: spacing.xl,
   },
-  message: { maxWidth: 320 },
+  padded: { paddingVertical: spacing.xl },
 });

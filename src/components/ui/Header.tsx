@@ -3,16 +3,15 @@ import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { brandColors, spacing } from '@/constants/theme';
+import { brandColors, HEADER_MAX_FONT_SCALE, spacing } from '@/constants/theme';
+import { MaxFontScaleContext } from '@/contexts/maxFontScaleContext';
+import { useLayout } from '@/hooks/useLayout';
 import { useTheme } from '@/hooks/useTheme';
 
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { SaveFailureBanner } from './SaveFailureBanner';
 import { Text } from './Text';
-
-/** The header does not scroll, so its text grows less, to leave room for the content. */
-export const HEADER_MAX_FONT_SCALE = 1.3;
 
 interface HeaderFrameProps {
   /** `root`: a tab. `pushed`: has Back. `sheet`: a page sheet. `fullScreen`: a covering modal. */
@@ -31,12 +30,13 @@ export function HeaderFrame({ kind, children }: HeaderFrameProps) {
   const { colors } = useTheme();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const { isShort } = useLayout();
   const isBelowStatusBar = kind === 'sheet' && Platform.OS === 'ios';
   const paddingTop = isBelowStatusBar ? spacing.xs : insets.top;
   return (
-    <View>
+    <MaxFontScaleContext value={HEADER_MAX_FONT_SCALE}>
       <View style={[styles.header, { backgroundColor: colors.surface, paddingTop }]}>
-        <Row gap={kind === 'root' ? 'md' : 'xs'} style={styles.row}>
+        <Row gap={kind === 'root' ? 'md' : 'xs'} style={[styles.row, isShort && styles.shortRow]}>
           {kind !== 'root' && (
             <View style={styles.closeButton}>
               <IconButton
@@ -50,30 +50,21 @@ export function HeaderFrame({ kind, children }: HeaderFrameProps) {
         </Row>
       </View>
       <SaveFailureBanner />
-    </View>
+    </MaxFontScaleContext>
   );
 }
 
 export function Header({ title, subtitle, kind, leading, trailing }: HeaderProps) {
+  const { isNarrow } = useLayout();
   return (
     <HeaderFrame kind={kind}>
       {leading}
       <View style={styles.titles}>
-        <Text
-          role="heading"
-          variant={kind === 'root' ? 'title' : 'heading'}
-          numberOfLines={2}
-          maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
-        >
+        <Text role="heading" variant={kind === 'root' ? 'title' : 'heading'} numberOfLines={2}>
           {title}
         </Text>
-        {subtitle ? (
-          <Text
-            variant="secondary"
-            color="textSecondary"
-            numberOfLines={2}
-            maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
-          >
+        {subtitle && !(isNarrow && kind === 'root') ? (
+          <Text variant="secondary" color="textSecondary" numberOfLines={2}>
             {subtitle}
           </Text>
         ) : null}
@@ -86,6 +77,7 @@ export function Header({ title, subtitle, kind, leading, trailing }: HeaderProps
 const styles = StyleSheet.create({
   header: { borderBottomWidth: 2, borderBottomColor: brandColors.orange },
   row: { minHeight: 64, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  shortRow: { minHeight: 52, paddingVertical: 2 },
   closeButton: { marginLeft: -spacing.md },
   titles: { flex: 1 },
 });

@@ -53,7 +53,12 @@ export const inputStyles = StyleSheet.create({
     borderRadius: radius.control,
     borderWidth: 1,
   },
-  text: { fontFamily: fonts.regular, fontSize: typography.body.fontSize, outlineWidth: 0 },
+  text: {
+    fontFamily: fonts.regular,
+    fontSize: typography.body.fontSize,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
   multiline: {
     lineHeight: typography.body.lineHeight,
     paddingTop: spacing.lg,

@@ -23,9 +23,6 @@ export interface ListRowProps extends Pick<
   onPress?(): void;
 }
 
-/** Above this text scale the icon gives its width to the words. */
-const MAX_FONT_SCALE_WITH_ICON = 1.5;
-
 export function ListRow({
   title,
   subtitle,
@@ -36,12 +33,10 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps) {
   const { colors } = useTheme();
-  const { fontScale } = useLayout();
+  const { isNarrow } = useLayout();
   const content = (
     <>
-      {icon && fontScale <= MAX_FONT_SCALE_WITH_ICON && (
-        <IconDisc name={icon} size={40} colors={iconColors} />
-      )}
+      {icon && !isNarrow && <IconDisc name={icon} size={40} colors={iconColors} />}
       <View style={styles.text}>
         <Text variant="bodyStrong">{title}</Text>
         {subtitle ? (

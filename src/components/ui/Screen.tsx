@@ -1,24 +1,24 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  KeyboardAwareScrollView,
-  KeyboardStickyView,
-  type KeyboardAwareScrollViewRef,
-} from 'react-native-keyboard-controller';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { sizes, spacing } from '@/constants/theme';
+import { FOOTER_MAX_FONT_SCALE, sizes, spacing } from '@/constants/theme';
+import { MaxFontScaleContext } from '@/contexts/maxFontScaleContext';
+import { useLayout } from '@/hooks/useLayout';
 import { useTheme } from '@/hooks/useTheme';
+
+import { ScreenScrollView, type ScrollHandle } from './ScreenScrollView';
 
 interface ScreenProps {
   children: ReactNode;
   header?: ReactNode;
-  /** The main action. It stays in view, and above the keyboard except on a tab. */
+  /** The main action. It stays in view, and above the keyboard where that leaves room. */
   footer?: ReactNode;
   /** False when the content scrolls or sizes itself. It then fills the screen without padding. */
   isScrollable?: boolean;
-  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
+  scrollRef?: Ref<ScrollHandle>;
 }
 
 /** Room below the focused field for its error. */
@@ -28,40 +28,47 @@ export function Screen({ children, header, footer, isScrollable = true, scrollRe
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isOnTab = use(BottomTabBarHeightContext) !== undefined;
-  const bottomInset = isOnTab ? 0 : insets.bottom;
+  const { isShort } = useLayout();
+  const isAboveTabBar = isOnTab && !isShort;
+  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  const isFooterSticky = !isOnTab && !(isShort && isScrollable);
   const [footerHeight, setFooterHeight] = useState(0);
-  const background = { backgroundColor: colors.background };
   return (
-    <View style={[styles.fill, background]}>
+    <View style={[styles.fill, { backgroundColor: colors.background }]}>
       {header}
       {isScrollable ? (
-        <KeyboardAwareScrollView
+        <ScreenScrollView
           ref={scrollRef}
-          bottomOffset={(isOnTab ? 0 : footerHeight) + KEYBOARD_CLEARANCE}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-          contentContainerStyle={[
+          bottomOffset={(isFooterSticky ? footerHeight : 0) + KEYBOARD_CLEARANCE}
+          contentStyle={[
             styles.column,
             styles.content,
             !footer && { paddingBottom: bottomInset + spacing.lg },
           ]}
         >
           {children}
-        </KeyboardAwareScrollView>
+        </ScreenScrollView>
       ) : (
         <View style={styles.fill}>{children}</View>
       )}
       {footer && (
         <KeyboardStickyView
-          enabled={!isOnTab}
+          enabled={isFooterSticky}
           offset={{ opened: bottomInset }}
-          style={[background, { paddingBottom: bottomInset }]}
+          style={[
+            styles.footerBar,
+            {
+              backgroundColor: colors.surface,
+              borderColor: colors.border,
+              paddingBottom: bottomInset,
+            },
+          ]}
         >
           <View
-            style={[styles.column, styles.footer]}
+            style={[styles.column, styles.footer, isShort && styles.shortFooter]}
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           >
-            {footer}
+            <MaxFontScaleContext value={FOOTER_MAX_FONT_SCALE}>{footer}</MaxFontScaleContext>
           </View>
         </KeyboardStickyView>
       )}
@@ -78,5 +85,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
   },
   content: { flexGrow: 1, gap: spacing.md, paddingVertical: spacing.lg },
+  footerBar: { borderTopWidth: 1 },
   footer: { gap: spacing.sm, paddingVertical: spacing.md },
+  shortFooter: { paddingVertical: spacing.xs },
 });

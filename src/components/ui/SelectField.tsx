@@ -7,6 +7,7 @@ import { useTheme } from '@/hooks/useTheme';
 
 import { Field, type FieldProps } from './Field';
 import { FieldButton } from './FieldButton';
+import { ScrollIntoView } from './ScrollIntoView';
 import type { Option } from './SegmentedControl';
 
 interface SelectFieldProps<Value extends string> extends FieldProps {
@@ -31,6 +32,21 @@ export function SelectField<Value extends string>({
     setIsWheelOpen(!isWheelOpen);
   }
 
+  const picker = (
+    <Picker
+      accessibilityLabel={fieldProps.label}
+      prompt={fieldProps.label}
+      selectedValue={value}
+      onValueChange={(selectedValue) => onChange(selectedValue)}
+      itemStyle={{ color: colors.text, fontFamily: fonts.regular }}
+      style={!isWheel && styles.menuTarget}
+    >
+      {options.map((option) => (
+        <Picker.Item key={option.value} {...option} />
+      ))}
+    </Picker>
+  );
+
   return (
     <Field {...fieldProps}>
       <View>
@@ -43,20 +59,8 @@ export function SelectField<Value extends string>({
             onPress={toggleWheel}
           />
         </View>
-        {(isWheelOpen || !isWheel) && (
-          <Picker
-            accessibilityLabel={fieldProps.label}
-            prompt={fieldProps.label}
-            selectedValue={value}
-            onValueChange={(selectedValue) => onChange(selectedValue)}
-            itemStyle={{ color: colors.text, fontFamily: fonts.regular }}
-            style={!isWheel && styles.menuTarget}
-          >
-            {options.map((option) => (
-              <Picker.Item key={option.value} {...option} />
-            ))}
-          </Picker>
-        )}
+        {!isWheel && picker}
+        {isWheel && isWheelOpen && <ScrollIntoView>{picker}</ScrollIntoView>}
       </View>
     </Field>
   );

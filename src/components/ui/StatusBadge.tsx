@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { MAX_FONT_SCALE, radius, spacing } from '@/constants/theme';
+import { radius, spacing } from '@/constants/theme';
 import type { ItemStatus } from '@/domain/inspection';
 import { STATUS_LABELS, type OverallResult } from '@/domain/result';
 import { useTheme } from '@/hooks/useTheme';
@@ -18,18 +18,13 @@ export const STATUS_ICONS = {
   unanswered: 'ellipsis-horizontal-circle',
 } as const;
 
-interface StatusBadgeProps {
-  status: ItemStatus | OverallResult;
-  maxFontScale?: number;
-}
-
-export function StatusBadge({ status, maxFontScale = MAX_FONT_SCALE }: StatusBadgeProps) {
+export function StatusBadge({ status }: { status: ItemStatus | OverallResult }) {
   const itemStatus = status === 'incomplete' ? 'unanswered' : status;
   const { solid, onSolid } = useTheme().statusColors[itemStatus];
   return (
     <Row gap="xs" style={[styles.badge, { backgroundColor: solid }]}>
       <Icon name={STATUS_ICONS[itemStatus]} color={onSolid} size={17} />
-      <Text variant="label" maxFontSizeMultiplier={maxFontScale} style={{ color: onSolid }}>
+      <Text variant="label" style={{ color: onSolid }}>
         {STATUS_LABELS[status]}
       </Text>
     </Row>

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useLayout } from '@/hooks/useLayout';
+
 import { Button } from './Button';
 import { Card } from './Card';
 import type { IconName } from './Icon';
@@ -29,10 +31,11 @@ export function SummaryCard({
   onEdit,
   children,
 }: SummaryCardProps) {
+  const { isNarrow } = useLayout();
   return (
     <Card>
       <Row gap="md">
-        <IconDisc name={icon} />
+        {!isNarrow && <IconDisc name={icon} />}
         <Text variant="cardTitle" role="heading" style={styles.title}>
           {title}
         </Text>

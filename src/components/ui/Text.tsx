@@ -1,6 +1,8 @@
+import { use } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { MAX_FONT_SCALE, typography, type ColorName, type TextVariant } from '@/constants/theme';
+import { typography, type ColorName, type TextVariant } from '@/constants/theme';
+import { MaxFontScaleContext } from '@/contexts/maxFontScaleContext';
 import { useTheme } from '@/hooks/useTheme';
 
 interface TextProps extends NativeTextProps {
@@ -11,9 +13,10 @@ interface TextProps extends NativeTextProps {
 
 export function Text({ variant = 'body', color = 'text', isCentered, style, ...props }: TextProps) {
   const { colors } = useTheme();
+  const maxFontScale = use(MaxFontScaleContext);
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         typography[variant],
         { color: colors[color], flexShrink: 1 },

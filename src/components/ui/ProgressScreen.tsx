@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
-import type { IconName } from '@/components/ui/Icon';
-import { ProgressBar } from '@/components/ui/ProgressBar';
-import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
+
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+import type { IconName } from './Icon';
+import { ProgressBar } from './ProgressBar';
+import { Screen } from './Screen';
+import { Text } from './Text';
 
 interface ProgressScreenProps {
   header: ReactNode;
