@@ -16,7 +16,7 @@ export function usePurchaseUpdates(): void {
     return unsubscribe;
   }, [billing, entitlement]);
 
-  // Google Play sends no event for a refund or for a payment that completed in the background.
+  // Google Play sends no event for a payment that completed while the app was disconnected.
   useAppStateChange((status) => {
     if (status === 'active') void entitlement.refreshPurchase(billing);
   });

@@ -14,5 +14,5 @@ export function createFakeBilling(initialState: Partial<FakeStoreState> = {}) {
     storePurchase: 'none',
     ...initialState,
   }));
-  return { ...createStoreBilling(createFakeStoreModule(storeState), 'appStore'), storeState };
+  return { ...createStoreBilling(createFakeStoreModule(storeState)), storeState };
 }

@@ -9,7 +9,7 @@ export type UnlockResult =
   | { status: 'pending' }
   /** The store lists no purchase. That alone must not lock the app: the user may be signed out. */
   | { status: 'notFound' }
-  /** The store withdrew the stored transaction, as after a refund. */
+  /** The App Store withdrew the stored transaction, as after a refund. Play never reports this. */
   | { status: 'revoked' }
   | BillingFailure;
 

@@ -26,14 +26,12 @@ function evaluatePurchases(purchases: StorePurchase[], storedId: string | null):
     return { status: 'revoked' };
   }
   if (purchases.some(({ state }) => state === 'pending')) return { status: 'pending' };
+  // Google Play omits a refunded purchase, but also that of a removed account or an empty cache.
   return { status: purchases.some(({ state }) => state === 'purchased') ? 'refused' : 'notFound' };
 }
 
 /** Turns what the native module reports into the app's decisions. */
-export function createStoreBilling(
-  store: StoreBillingModule,
-  storeName: 'appStore' | 'googlePlay',
-): Billing {
+export function createStoreBilling(store: StoreBillingModule): Billing {
   function processPurchases(purchases: StorePurchase[], storedId: string | null): UnlockResult {
     const unfinished = purchases.filter(
       ({ isVerified, isFinished, state }) => isVerified && !isFinished && state !== 'pending',
@@ -45,11 +43,6 @@ export function createStoreBilling(
 
   async function queryCache(storedId: string | null): Promise<UnlockResult> {
     return processPurchases(await store.getPurchases(UNLOCK_PRODUCT_ID), storedId);
-  }
-
-  async function queryStore(): Promise<UnlockResult> {
-    await store.syncPurchases(UNLOCK_PRODUCT_ID);
-    return queryCache(null);
   }
 
   async function purchaseUnlock(): Promise<UnlockResult> {
@@ -65,18 +58,9 @@ export function createStoreBilling(
 
   async function restoreUnlock(): Promise<UnlockResult> {
     const cached = await queryCache(null);
-    return cached.status === 'unlocked' ? cached : queryStore();
-  }
-
-  async function checkUnlock(storedId: string | null): Promise<UnlockResult> {
-    const cached = await queryCache(storedId);
-    if (cached.status !== 'notFound' || storedId === null || storeName === 'appStore')
-      return cached;
-
-    // Google Play reports a refund by omitting the purchase, but its cache can also be empty
-    // offline. The omission counts only when it persists after the store has answered.
-    const confirmed = await queryStore();
-    return confirmed.status === 'notFound' ? { status: 'revoked' } : confirmed;
+    if (cached.status === 'unlocked') return cached;
+    await store.syncPurchases(UNLOCK_PRODUCT_ID);
+    return queryCache(null);
   }
 
   return {
@@ -86,7 +70,7 @@ export function createStoreBilling(
         .then((price) => ({ status: 'loaded', price }) as const, toFailure),
     buyUnlock: () => purchaseUnlock().catch(toFailure),
     restorePurchase: () => restoreUnlock().catch(toFailure),
-    isUnlocked: (storedTransactionId) => checkUnlock(storedTransactionId).catch(toFailure),
+    isUnlocked: (storedTransactionId) => queryCache(storedTransactionId).catch(toFailure),
     subscribe(listener) {
       const subscription = store.addListener('onPurchasesUpdated', listener);
       return () => subscription.remove();
