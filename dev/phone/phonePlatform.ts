@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import { deviceCamera } from '@/services/camera/deviceCamera';
 import { deviceDocumentPicker } from '@/services/documents/deviceDocumentPicker';
@@ -21,6 +21,9 @@ import { createFflateArchiver } from '../archive/createFflateArchiver';
 import { createDevCloudSync } from '../cloud/createDevCloudSync';
 import { devNetwork } from '../cloud/devNetwork';
 import type { DevPlatform } from '../devPlatform';
+import { scopedCacheDocumentPicker, scopedCachePrinter } from './scopedCacheServices';
+
+const isAndroid = Platform.OS === 'android';
 
 /** `createDeviceServices` cannot serve here: it imports native modules that Expo Go lacks. */
 export async function createPlatform(): Promise<DevPlatform> {
@@ -30,7 +33,7 @@ export async function createPlatform(): Promise<DevPlatform> {
       files: deviceFileStore,
       images: deviceImageProcessor,
       camera: deviceCamera,
-      printer: devicePrinter,
+      printer: isAndroid ? scopedCachePrinter : devicePrinter,
       mailer: deviceMailer,
       sharer: deviceFileSharer,
       location: deviceLocator,
@@ -39,7 +42,7 @@ export async function createPlatform(): Promise<DevPlatform> {
       cloudSync: createDevCloudSync(deviceFileStore),
       network: devNetwork,
       archiver: createFflateArchiver(deviceFileStore),
-      documents: deviceDocumentPicker,
+      documents: isAndroid ? scopedCacheDocumentPicker : deviceDocumentPicker,
       registry: createRegistry(process.env.EXPO_PUBLIC_API_URL),
       views: {
         SignaturePad: DeviceSignaturePad,
