@@ -7,7 +7,7 @@ import { calendarDateSchema } from '@/domain/record';
 import { useTheme } from '@/hooks/useTheme';
 import type { DatePickerProps } from '@/services/views/deviceViews';
 
-export function BrowserDatePicker({ value, onSelect }: DatePickerProps) {
+export function BrowserDatePicker({ value, onSelect, onDismiss }: DatePickerProps) {
   const { colors, isDark } = useTheme();
   const [date, setDate] = useState(value);
   return (
@@ -33,7 +33,10 @@ export function BrowserDatePicker({ value, onSelect }: DatePickerProps) {
         label="Set date"
         variant="secondary"
         isDisabled={!calendarDateSchema.safeParse(date).success}
-        onPress={() => onSelect(date)}
+        onPress={() => {
+          onDismiss();
+          onSelect(date);
+        }}
       />
     </Row>
   );

@@ -159,6 +159,13 @@ describe('next service', () => {
     expect(getPrintedText(services)).toContain('May 8, 2027');
   });
 
+  test('the calendar stays open after its year is changed', async () => {
+    await renderReportTab();
+    await pressButton(/^Next service/);
+    fireEvent.changeText(screen.getByTestId('date-picker'), '2030-01-08');
+    expect(screen.getByTestId('date-picker')).toHaveDisplayValue('2030-01-08');
+  });
+
   test('a date before the inspection is refused', async () => {
     await renderReportTab();
     await pressButton(/^Next service/);

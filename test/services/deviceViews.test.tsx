@@ -1,6 +1,7 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { act, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
+import { Platform } from 'react-native';
 import { WebView } from 'react-native-webview';
 
 import { DeviceDatePicker } from '@/services/views/DeviceDatePicker';
@@ -112,8 +113,9 @@ describe('DeviceHtmlPreview', () => {
 describe('DeviceDatePicker', () => {
   function renderPicker() {
     const onSelect = jest.fn();
-    render(<DeviceDatePicker value="2027-01-08" onSelect={onSelect} onDismiss={jest.fn()} />);
-    return { onSelect, pickerProps: screen.UNSAFE_getByType(DateTimePicker).props };
+    const onDismiss = jest.fn();
+    render(<DeviceDatePicker value="2027-01-08" onSelect={onSelect} onDismiss={onDismiss} />);
+    return { onSelect, onDismiss, pickerProps: screen.UNSAFE_getByType(DateTimePicker).props };
   }
 
   it('opens on the calendar date in local time', () => {
@@ -126,5 +128,13 @@ describe('DeviceDatePicker', () => {
     pickerProps.onValueChange({}, new Date(2027, 0, 9, 23, 59));
 
     expect(onSelect).toHaveBeenCalledWith('2027-01-09');
+  });
+
+  it('closes after a selection on Android only', () => {
+    const { onDismiss, pickerProps } = renderPicker();
+
+    pickerProps.onValueChange({}, new Date(2030, 0, 8));
+
+    expect(onDismiss).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
   });
 });

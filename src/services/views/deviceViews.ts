@@ -23,6 +23,7 @@ export interface DatePickerProps {
   /** A calendar date. */
   value: string;
   onSelect(value: string): void;
+  /** The dialog closed, with or without a selection. The iOS calendar stays open. */
   onDismiss(): void;
 }
 
