@@ -44,8 +44,10 @@ export function RootNavigator() {
     <NavigationContainer theme={theme}>
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
-        screenLayout={({ route, children }) => (
-          <ScreenLayout params={route.params}>{children}</ScreenLayout>
+        screenLayout={({ route, options, children }) => (
+          <ScreenLayout params={route.params} isModal={options.presentation !== undefined}>
+            {children}
+          </ScreenLayout>
         )}
       >
         {hasProfile ? (

@@ -1,3 +1,4 @@
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { usePaywall } from '@/hooks/usePaywall';
 
 import { Banner } from '../ui/Banner';
@@ -9,6 +10,7 @@ export function PaywallActions({ onClose }: { onClose(): void }) {
   const activeOperation = lastRequest?.status === null ? lastRequest.operation : null;
   const status = lastRequest?.status ?? priceResult?.status;
   const notice = !activeOperation && status && status !== 'loaded' && STORE_NOTICES[status];
+  useAnnouncement(notice ? notice.title : null);
   // Without a price, the main button is the one that retries.
   const retryAction =
     lastRequest?.status === 'unreachable' && priceResult?.status === 'loaded'

@@ -27,6 +27,7 @@ export function FormTextField<Values extends FieldValues, Output>({
           <Input
             ref={field.ref}
             label={label}
+            accessibilityHint={error?.message}
             value={field.value}
             onChangeText={field.onChange}
             onBlur={field.onBlur}

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { radius, sizes, spacing } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTheme } from '@/hooks/useTheme';
 
 import { IconButton } from './IconButton';
@@ -17,6 +18,7 @@ interface UndoBarProps {
 /** Has no timeout, since a gloved user may need longer than any that would be chosen. */
 export function UndoBar({ message, onUndo, onDismiss }: UndoBarProps) {
   const { colors } = useTheme();
+  useAnnouncement(message);
   return (
     <Animated.View
       entering={FadeInDown.duration(150)}
