@@ -66,10 +66,11 @@ figure>img,figure>svg{position:absolute;left:0;top:0;width:100%;height:100%}
 .signature img{object-fit:contain;object-position:left bottom}
 .placeholder{display:flex;align-items:center;justify-content:center;border:1px dashed ${colors.inputBorder};border-radius:6px;color:${colors.textSecondary};font-size:11px;line-height:14px;text-align:center}`;
 
+// iOS prints without waiting for fonts. `swap` gives a late one a fallback instead of blank text.
 function listFontRules(): string[] {
   return FONT_WEIGHTS.map((weight) => {
     const source = `url(data:font/woff2;base64,${loadFontFace(weight).woff2Base64})`;
-    return `@font-face{font-family:ReportInter;font-weight:${weight};src:${source} format("woff2")}`;
+    return `@font-face{font-family:ReportInter;font-weight:${weight};font-display:swap;src:${source} format("woff2")}`;
   });
 }
 
