@@ -99,4 +99,5 @@ export const codePackSchema = codePackFieldsSchema.superRefine(
 export type CodePack = z.infer<typeof codePackFieldsSchema>;
 export type TemplateItem = z.infer<typeof templateItemSchema>;
 export type Setback = z.infer<typeof setbackSchema>;
+export type TankFlowBand = z.infer<typeof tankFlowBandSchema>;
 export type TableSource = z.infer<typeof tableSourceSchema>;

@@ -1,5 +1,6 @@
-import type { CodePack } from './codePack';
+import type { CodePack, TankFlowBand } from './codePack';
 import { SYSTEM_TYPES } from './systemType';
+import { computeBandCapacity } from './tankSizing';
 
 // server/internal/codepack/rules.go has the same rules. Both run on server/testdata.
 
@@ -13,8 +14,6 @@ interface RuleViolation {
   path: (string | number)[];
   message: string;
 }
-
-type TankFlowBand = NonNullable<CodePack['tankFlowBands']>[number];
 
 /** Checks the rules that span several fields. */
 export function findRuleViolations(pack: CodePack): RuleViolation[] {
@@ -105,10 +104,6 @@ function checkFlowBands(bands: TankFlowBand[]): RuleViolation[] {
     }
     return violations;
   });
-}
-
-export function computeBandCapacity(band: TankFlowBand, flowGpd: number): number {
-  return band.baseGallons + band.gallonsPerGpd * flowGpd;
 }
 
 function findIndexes<T>(items: T[], matches: (item: T, index: number) => boolean): number[] {

@@ -1,4 +1,4 @@
-import type { CodePack } from './codePack';
+import type { CodePack, TankFlowBand } from './codePack';
 import { formatNumber, type NumberRules } from './numberInput';
 import { formatCount } from './text';
 
@@ -35,6 +35,10 @@ function roundGallons(gallons: number): number {
   return Number(gallons.toFixed(6));
 }
 
+export function computeBandCapacity(band: TankFlowBand, flowGpd: number): number {
+  return band.baseGallons + band.gallonsPerGpd * flowGpd;
+}
+
 function computeCapacity(pack: CodePack, flowGpd: number, flowText: string) {
   const band = pack.tankFlowBands?.find(({ maxFlowGpd }) => flowGpd <= (maxFlowGpd ?? Infinity));
   if (!band) {
@@ -44,7 +48,7 @@ function computeCapacity(pack: CodePack, flowGpd: number, flowText: string) {
     };
   }
 
-  const gallons = roundGallons(band.baseGallons + band.gallonsPerGpd * flowGpd);
+  const gallons = roundGallons(computeBandCapacity(band, flowGpd));
   if (band.gallonsPerGpd === 0) return { gallons, explanation: `Flow band for ${flowText}` };
 
   const baseText = band.baseGallons === 0 ? '' : `${formatNumber(band.baseGallons)} gal + `;
