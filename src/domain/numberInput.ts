@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { formatCount } from './text';
 
 /** A parsed value, or a message for the user that names why the text was refused. */
 export type ParsedNumber = { value: number; error?: never } | { value?: never; error: string };
@@ -49,6 +50,11 @@ export function parseNumberInput(text: string, rules: NumberRules): ParsedNumber
   return checkNumberRange(Number(`0${wholeDigits}.${decimalDigits}`), rules);
 }
 
+/** Returns `null` for blank text. */
+export function parseOptionalNumberInput(text: string, rules: NumberRules): ParsedNumber | null {
+  return text.trim() === '' ? null : parseNumberInput(text, rules);
+}
+
 export function checkNumberRange(value: number, { min, max }: NumberRules): ParsedNumber {
   // A year reads 2027, so a limit is grouped only from five digits.
   const formatLimit = (limit: number) => (limit < 10_000 ? String(limit) : formatNumber(limit));
@@ -67,7 +73,7 @@ function describeSyntaxError(text: string): string {
 
 function describePrecisionError(maxDecimalPlaces: number): string {
   if (maxDecimalPlaces === 0) return 'Enter a whole number.';
-  return `Use at most ${maxDecimalPlaces} decimal ${maxDecimalPlaces === 1 ? 'place' : 'places'}.`;
+  return `Use at most ${formatCount(maxDecimalPlaces, 'decimal place')}.`;
 }
 
 function resolveParsedNumber(parsed: ParsedNumber, context: z.RefinementCtx): number {
@@ -76,21 +82,15 @@ function resolveParsedNumber(parsed: ParsedNumber, context: z.RefinementCtx): nu
   return z.NEVER;
 }
 
-/** A zod field from text to number, for a parser with a syntax of its own. */
+/** A zod field from text to number. */
 export function createParsedField(parseText: (text: string) => ParsedNumber) {
   return z.string().transform((text, context) => resolveParsedNumber(parseText(text), context));
 }
 
-/** A zod field from text to number. */
-export function createNumberField(rules: NumberRules) {
-  return createParsedField((text) => parseNumberInput(text, rules));
-}
-
 /** A zod field from text to number, or to `null` when the text is blank. */
 export function createOptionalNumberField(rules: NumberRules) {
-  return z
-    .string()
-    .transform((text, context) =>
-      text.trim() === '' ? null : resolveParsedNumber(parseNumberInput(text, rules), context),
-    );
+  return z.string().transform((text, context) => {
+    const parsed = parseOptionalNumberInput(text, rules);
+    return parsed && resolveParsedNumber(parsed, context);
+  });
 }

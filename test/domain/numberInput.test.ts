@@ -1,5 +1,4 @@
 import {
-  createNumberField,
   createOptionalNumberField,
   formatNumber,
   parseNumberInput,
@@ -43,7 +42,7 @@ test('accepts zero when the minimum is zero', () => {
 });
 
 test('a field reports the parser’s message', () => {
-  const result = createNumberField(FLOW_RULES).safeParse('-5');
+  const result = createOptionalNumberField(FLOW_RULES).safeParse('-5');
   expect(result.error?.issues.map(({ message }) => message)).toEqual(['This cannot be negative.']);
 });
 

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Input } from '@/components/ui/Input';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { parseNumberInput, type NumberRules } from '@/domain/numberInput';
+import { parseOptionalNumberInput, type NumberRules } from '@/domain/numberInput';
 
 const VALUE_RULES: NumberRules = { maxDecimalPlaces: 2, min: 0, max: 99_999 };
 
@@ -15,14 +15,10 @@ interface ItemValueFieldProps {
   onChange(value: number | null): void;
 }
 
-function parseValue(text: string): { value?: number; error?: string } {
-  return text.trim() === '' ? {} : parseNumberInput(text, VALUE_RULES);
-}
-
 /** Text that is not a number stores no value, so that an earlier reading never prints instead. */
 export function ItemValueField({ itemLabel, unit, value, onChange }: ItemValueFieldProps) {
   const [typedText, setTypedText] = useState<string | null>(null);
-  const { error } = parseValue(typedText ?? '');
+  const error = parseOptionalNumberInput(typedText ?? '', VALUE_RULES)?.error;
   return (
     <>
       <Row gap="md">
@@ -34,7 +30,7 @@ export function ItemValueField({ itemLabel, unit, value, onChange }: ItemValueFi
           isInvalid={error !== undefined}
           onChangeText={(text) => {
             setTypedText(text);
-            onChange(parseValue(text).value ?? null);
+            onChange(parseOptionalNumberInput(text, VALUE_RULES)?.value ?? null);
           }}
           onBlur={() => setTypedText(error ? typedText : null)}
           style={styles.input}

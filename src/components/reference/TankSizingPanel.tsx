@@ -5,7 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { Input } from '@/components/ui/Input';
 import { typography } from '@/constants/theme';
 import type { CodePack } from '@/domain/codePack';
-import { parseNumberInput, type NumberRules } from '@/domain/numberInput';
+import { parseOptionalNumberInput } from '@/domain/numberInput';
 import { BEDROOM_RULES, computeTankSize, DAILY_FLOW_RULES } from '@/domain/tankSizing';
 
 import { InputRow } from './InputRow';
@@ -13,15 +13,11 @@ import { SourceCard } from './SourceNotes';
 import { Stepper } from './Stepper';
 import { TankSizeResult } from './TankSizeResult';
 
-function parseOptionalInput(text: string, rules: NumberRules) {
-  return text.trim() === '' ? undefined : parseNumberInput(text, rules);
-}
-
 export function TankSizingPanel({ pack }: { pack: CodePack }) {
   const [bedroomsText, setBedroomsText] = useState('');
   const [flowText, setFlowText] = useState('');
-  const bedrooms = parseOptionalInput(bedroomsText, BEDROOM_RULES);
-  const flow = parseOptionalInput(flowText, DAILY_FLOW_RULES);
+  const bedrooms = parseOptionalNumberInput(bedroomsText, BEDROOM_RULES);
+  const flow = parseOptionalNumberInput(flowText, DAILY_FLOW_RULES);
   const bedroomCount = bedrooms?.value ?? 0;
   const hasError = bedrooms?.error !== undefined || flow?.error !== undefined;
   const tankSize =
