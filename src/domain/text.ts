@@ -25,13 +25,3 @@ export function normalizeSearchText(text: string): string {
     .replace(/[\s.,#-]+/g, ' ')
     .trim();
 }
-
-/** Splits `418 Cedar Hollow Rd, Dripping Springs, TX` at its first comma or line break. */
-export function splitAddress(address: string): { street: string; locality: string } {
-  const separatorIndex = address.search(/[,\n]/);
-  if (separatorIndex <= 0) return { street: address, locality: '' };
-  return {
-    street: address.slice(0, separatorIndex).trim(),
-    locality: address.slice(separatorIndex + 1).trim(),
-  };
-}

@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 
 import { useStores } from '@/contexts/appContexts';
 import { useDialogs } from '@/contexts/dialogContext';
-import { splitAddress } from '@/domain/text';
+import { splitAddress } from '@/domain/address';
 
 import { useInspectionCreation } from './useInspectionCreation';
 

@@ -1,11 +1,10 @@
+import { formatAddressLine } from '@/domain/address';
 import { listApplicableItems } from '@/domain/checklist';
 import { formatLongDate } from '@/domain/dates';
 import type { Inspection } from '@/domain/inspection';
 import type { Profile } from '@/domain/profile';
 import { computeOverallResult, countStatuses, STATUS_LABELS } from '@/domain/result';
 import { formatCount } from '@/domain/text';
-
-import { formatAddressLine } from './address';
 
 export interface ReportMail {
   subject: string;

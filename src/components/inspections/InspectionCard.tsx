@@ -10,12 +10,12 @@ import { StatusMeter } from '@/components/ui/StatusMeter';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
+import { splitAddress } from '@/domain/address';
 import { formatShortDate } from '@/domain/dates';
 import { INSPECTION_STATUS_LABELS } from '@/domain/inspectionStatus';
 import type { InspectionSummary } from '@/domain/inspectionSummary';
 import { STATUS_LABELS } from '@/domain/result';
 import { SYSTEM_TYPE_LABELS } from '@/domain/systemType';
-import { splitAddress } from '@/domain/text';
 import { useInspectionMenu } from '@/hooks/useInspectionMenu';
 import { useLayout } from '@/hooks/useLayout';
 

@@ -1,3 +1,4 @@
+import { formatAddressLine, splitAddress } from '@/domain/address';
 import { listApplicableItems } from '@/domain/checklist';
 import { formatPosition } from '@/domain/coordinates';
 import { formatLongDate } from '@/domain/dates';
@@ -10,9 +11,7 @@ import {
   type OverallResult,
 } from '@/domain/result';
 import { SYSTEM_TYPE_LABELS } from '@/domain/systemType';
-import { splitAddress } from '@/domain/text';
 
-import { formatAddressLine } from '../address';
 import {
   arrangeColumns,
   computeColumnWidth,

@@ -1,5 +1,4 @@
-import { splitAddress } from '@/domain/text';
-
+import { splitAddress } from '@/domain/address';
 import { arrangeColumns, frameBox, stackBoxes, type Box, type Column } from '../layout/box';
 import { CONTENT_WIDTH } from '../layout/pageGeometry';
 import { createText, listLines } from '../layout/text';
