@@ -66,9 +66,9 @@ export function createSystemFormSchema(currentYear: number) {
     .superRefine(checkSolidsFit);
 }
 
-export type SystemFormInput = z.input<ReturnType<typeof createSystemFormSchema>>;
+export type SystemFormValues = z.input<ReturnType<typeof createSystemFormSchema>>;
 
-export function toSystemFormInput(system: SystemValues): SystemFormInput {
+export function convertToSystemFormValues(system: SystemValues): SystemFormValues {
   const toText = (value: number | null) => String(value ?? '');
   return {
     bedrooms: toText(system.bedrooms),

@@ -1,8 +1,8 @@
-import { createSystemFormSchema, toSystemFormInput } from '@/domain/systemForm';
+import { createSystemFormSchema, convertToSystemFormValues } from '@/domain/systemForm';
 
 import { buildInspection } from '../support/builders';
 
-const BLANK_INPUT = toSystemFormInput(buildInspection().system);
+const BLANK_INPUT = convertToSystemFormValues(buildInspection().system);
 const parseForm = (input) => createSystemFormSchema(2027).safeParse({ ...BLANK_INPUT, ...input });
 
 test('a blank form is valid', () => {

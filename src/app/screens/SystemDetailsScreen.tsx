@@ -10,7 +10,7 @@ import { FormSheet } from '@/components/ui/FormSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { editRecord } from '@/domain/inspectionEdits';
-import { createSystemFormSchema, toSystemFormInput } from '@/domain/systemForm';
+import { createSystemFormSchema, convertToSystemFormValues } from '@/domain/systemForm';
 import type { SystemValues } from '@/domain/systemSummary';
 import { useEditInspection, useInspectionSelector } from '@/hooks/useInspection';
 
@@ -23,7 +23,10 @@ export function SystemDetailsScreen({ navigation }: ScreenProps<'SystemDetails'>
   const system = useInspectionSelector((inspection) => inspection.system);
   const editInspection = useEditInspection();
   const [schema] = useState(() => createSystemFormSchema(new Date().getFullYear()));
-  const form = useForm({ resolver: zodResolver(schema), defaultValues: toSystemFormInput(system) });
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: convertToSystemFormValues(system),
+  });
   const { control } = form;
 
   function saveDetails(values: SystemValues): void {

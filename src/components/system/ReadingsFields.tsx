@@ -3,14 +3,14 @@ import { useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
 
 import { Card } from '@/components/ui/Card';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { tankReadingsSchema, type SystemFormInput } from '@/domain/systemForm';
+import { tankReadingsSchema, type SystemFormValues } from '@/domain/systemForm';
 import { createSolidsInsight, type SystemValues } from '@/domain/systemSummary';
 
 import { FieldPair } from './FieldPair';
 import { SystemInsights } from './SystemInsights';
 import { TankDiagram } from './TankDiagram';
 
-export type SystemForm = UseFormReturn<SystemFormInput, unknown, SystemValues>;
+export type SystemForm = UseFormReturn<SystemFormValues, unknown, SystemValues>;
 
 const READING_NAMES = ['liquidDepthInches', 'sludgeInches', 'scumInches'] as const;
 
