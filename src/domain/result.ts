@@ -14,6 +14,11 @@ export const STATUS_LABELS: Record<ItemStatus | OverallResult, string> = {
   incomplete: 'Incomplete',
 };
 
+/** The item status whose colors and icon `status` takes. */
+export function convertToItemStatus(status: ItemStatus | OverallResult): ItemStatus {
+  return status === 'incomplete' ? 'unanswered' : status;
+}
+
 export function countStatuses(items: ChecklistItem[]): StatusCounts {
   const counts = { pass: 0, concern: 0, fail: 0, na: 0, unanswered: 0 };
   for (const item of items) counts[item.status] += 1;

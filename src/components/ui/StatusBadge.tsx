@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { radius, spacing } from '@/constants/theme';
 import type { ItemStatus } from '@/domain/inspection';
-import { STATUS_LABELS, type OverallResult } from '@/domain/result';
+import { convertToItemStatus, STATUS_LABELS, type OverallResult } from '@/domain/result';
 import { useTheme } from '@/hooks/useTheme';
 
 import { Icon } from './Icon';
@@ -19,7 +19,7 @@ export const STATUS_ICONS = {
 } as const;
 
 export function StatusBadge({ status }: { status: ItemStatus | OverallResult }) {
-  const itemStatus = status === 'incomplete' ? 'unanswered' : status;
+  const itemStatus = convertToItemStatus(status);
   const { solid, onSolid } = useTheme().statusColors[itemStatus];
   return (
     <Row gap="xs" style={[styles.badge, { backgroundColor: solid }]}>

@@ -1,5 +1,5 @@
 import type { ItemStatus } from '@/domain/inspection';
-import { STATUS_LABELS, type OverallResult } from '@/domain/result';
+import { convertToItemStatus, STATUS_LABELS, type OverallResult } from '@/domain/result';
 
 import type { Box } from '../layout/box';
 import { markup, type Markup } from '../markup';
@@ -21,14 +21,9 @@ const ICONS: Record<ItemStatus, { shape: Markup; glyphPath: string }> = {
   unanswered: { shape: DISC, glyphPath: 'M4.4 8h.1M8 8h.1M11.5 8h.1' },
 };
 
-/** The status whose colors and icon `status` takes. */
-export function getStatusTone(status: BadgeStatus): ItemStatus {
-  return status === 'incomplete' ? 'unanswered' : status;
-}
-
 /** Takes its colors from the enclosing `solid-*` element. */
 export function createStatusIcon(status: BadgeStatus, size: number): Box {
-  const { shape, glyphPath } = ICONS[getStatusTone(status)];
+  const { shape, glyphPath } = ICONS[convertToItemStatus(status)];
   const glyph = markup`<path class="icon-glyph" d="${glyphPath}"/>`;
   return {
     height: size,
@@ -40,6 +35,6 @@ export function createBadge(status: BadgeStatus): Box {
   const icon = createStatusIcon(status, 11).content;
   return {
     height: BADGE_HEIGHT,
-    content: markup`<div class="badge solid-${getStatusTone(status)}">${icon}${STATUS_LABELS[status]}</div>\n`,
+    content: markup`<div class="badge solid-${convertToItemStatus(status)}">${icon}${STATUS_LABELS[status]}</div>\n`,
   };
 }

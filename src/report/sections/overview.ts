@@ -6,6 +6,7 @@ import { ANSWER_STATUSES, type Inspection, type ItemStatus } from '@/domain/insp
 import {
   computeItemResult,
   computeOverallResult,
+  convertToItemStatus,
   countStatuses,
   STATUS_LABELS,
   type OverallResult,
@@ -26,7 +27,7 @@ import { CONTENT_WIDTH } from '../layout/pageGeometry';
 import type { Block } from '../layout/paginate';
 import { createLines, createText, listLines } from '../layout/text';
 import { TEXT_STYLES } from '../layout/textStyles';
-import { createStatusIcon, getStatusTone } from '../parts/badge';
+import { createStatusIcon } from '../parts/badge';
 import { createFactPanel } from '../parts/facts';
 import { createPanel, PANEL_PADDING } from '../parts/section';
 import type { ReportInput } from '../reportInput';
@@ -58,7 +59,7 @@ function createResultColumn(result: OverallResult): Column {
     ],
     { gap: GAP, align: 'center' },
   );
-  const className = `panel solid-${getStatusTone(result)}`;
+  const className = `panel solid-${convertToItemStatus(result)}`;
   return {
     box: frameBox(row, { top: 17, bottom: 15, sides: RESULT_PADDING, className }),
     width: RESULT_ICON_SIZE + GAP + textWidth + 2 * RESULT_PADDING,
