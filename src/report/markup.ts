@@ -12,6 +12,14 @@ const ENTITIES: Record<string, string> = {
   '"': '&quot;',
   "'": '&#39;',
 };
+const CHARACTERS_BY_ENTITY = new Map(
+  Object.entries(ENTITIES).map(([character, entity]) => [entity, character]),
+);
+
+/** Reverses the escaping that `markup` applies. */
+export function unescapeText(text: string): string {
+  return text.replace(/&[#\w]+;/g, (entity) => CHARACTERS_BY_ENTITY.get(entity) ?? entity);
+}
 
 function serializeValue(value: MarkupValue): string {
   if (typeof value === 'number') return String(value);

@@ -2,14 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { G, parse, Svg, type XmlAST } from 'react-native-svg';
 
 import { fonts } from '@/constants/theme';
-
-const CHARACTERS_BY_ENTITY: Record<string, string> = {
-  '&amp;': '&',
-  '&lt;': '<',
-  '&gt;': '>',
-  '&quot;': '"',
-  '&#39;': "'",
-};
+import { unescapeText } from '@/report/markup';
 
 /**
  * Set on a group, because a native `Svg` does not pass `fontFamily` to its children. The font file
@@ -20,9 +13,7 @@ const FONT_PROPS = { fontFamily: fonts.semiBold, fontWeight: 'normal' } as const
 /** The parser of react-native-svg leaves entities in text, so `&amp;` would show literally. */
 function decodeEntities(node: XmlAST): XmlAST {
   const children = node.children.map((child) =>
-    typeof child === 'string'
-      ? child.replace(/&[#\w]+;/g, (entity) => CHARACTERS_BY_ENTITY[entity] ?? entity)
-      : decodeEntities(child),
+    typeof child === 'string' ? unescapeText(child) : decodeEntities(child),
   );
   return { ...node, children };
 }
