@@ -17,10 +17,10 @@ export const brandColors = {
 
 /** Diagrams are drawn on white in both themes, as they print. */
 export const diagramColors = {
-  paper: WHITE,
+  background: WHITE,
   grid: '#e8ebf2',
-  ink: NAVY,
-  mutedInk: '#4b5563',
+  foreground: NAVY,
+  mutedForeground: '#4b5563',
   dimension: '#9a4508',
   selection: ORANGE,
   building: '#e3e8f5',

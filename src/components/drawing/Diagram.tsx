@@ -34,6 +34,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderWidth: 1,
     borderRadius: radius.control,
-    backgroundColor: diagramColors.paper,
+    backgroundColor: diagramColors.background,
   },
 });

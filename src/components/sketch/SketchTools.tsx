@@ -51,5 +51,5 @@ const styles = StyleSheet.create({
   modes: { gap: spacing.xs, maxHeight: 3 * sizes.button },
   palette: { flex: 1, alignItems: 'stretch' },
   symbolButton: { flexBasis: '30%' },
-  symbol: { width: 44, height: 28, borderRadius: 6, backgroundColor: diagramColors.paper },
+  symbol: { width: 44, height: 28, borderRadius: 6, backgroundColor: diagramColors.background },
 });

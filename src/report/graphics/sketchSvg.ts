@@ -24,7 +24,7 @@ function renderBox({ x, y, width, height }: Box, style: Record<string, string | 
   return renderElement('rect', { x: x - width / 2, y: y - height / 2, width, height, ...style });
 }
 
-function renderGraphPaper(): string {
+function renderGrid(): string {
   const listOffsets = (extent: number) =>
     Array.from({ length: extent / GRID_SPACING - 1 }, (_, index) => (index + 1) * GRID_SPACING);
   const d = [
@@ -32,7 +32,7 @@ function renderGraphPaper(): string {
     ...listOffsets(SKETCH_HEIGHT).map((y) => `M0 ${y}H${SKETCH_WIDTH}`),
   ].join('');
   return (
-    renderElement('rect', { ...SKETCH_SIZE, fill: colors.paper }) +
+    renderElement('rect', { ...SKETCH_SIZE, fill: colors.background }) +
     renderElement('path', { d, fill: 'none', stroke: colors.grid, 'stroke-width': 0.75 })
   );
 }
@@ -62,7 +62,12 @@ function renderLine(element: LineElement): string {
   const style = { fill: 'none', 'stroke-linecap': 'round', 'stroke-linejoin': 'round' };
   const shaft = formatPolyline(start, end);
   if (!isDimension(element)) {
-    return renderElement('path', { d: shaft, stroke: colors.ink, 'stroke-width': 2.5, ...style });
+    return renderElement('path', {
+      d: shaft,
+      stroke: colors.foreground,
+      'stroke-width': 2.5,
+      ...style,
+    });
   }
 
   const d = shaft + formatArrowhead(start, end, 8) + formatArrowhead(end, start, 8);
@@ -78,7 +83,7 @@ function renderCaption(box: Box, text: string, fill: string, isVertical = false)
     'text-anchor': 'middle',
   };
   return (
-    renderBox(box, { rx: 4, fill: colors.paper }) +
+    renderBox(box, { rx: 4, fill: colors.background }) +
     renderElement(
       'g',
       { transform: `translate(${box.x.toFixed(1)} ${box.y.toFixed(1)}) rotate(${rotation})` },
@@ -88,7 +93,12 @@ function renderCaption(box: Box, text: string, fill: string, isVertical = false)
 }
 
 function renderLabel({ element, text, box, isVertical }: SketchLabel): string {
-  return renderCaption(box, text, isDimension(element) ? colors.dimension : colors.ink, isVertical);
+  return renderCaption(
+    box,
+    text,
+    isDimension(element) ? colors.dimension : colors.foreground,
+    isVertical,
+  );
 }
 
 function renderSelection(element: SketchElement): string {
@@ -102,7 +112,7 @@ function renderSelection(element: SketchElement): string {
   return [element.start, element.end]
     .map((point) => toVector(point, SKETCH_SIZE))
     .map(({ x, y }) =>
-      renderElement('circle', { cx: x, cy: y, r: 7, fill: colors.paper, ...style }),
+      renderElement('circle', { cx: x, cy: y, r: 7, fill: colors.background, ...style }),
     )
     .join('');
 }
@@ -114,11 +124,11 @@ export function renderSketchSvg(
 ): string {
   return renderSvg(
     SKETCH_SIZE,
-    renderGraphPaper(),
+    renderGrid(),
     ...elements.filter((element) => element.kind === 'symbol').map(renderSymbol),
     ...elements.filter((element) => element.kind === 'line').map(renderLine),
     ...layOutLabels(elements).map(renderLabel),
-    renderCaption(SCALE_NOTE_BOX, 'Not to scale', colors.mutedInk),
+    renderCaption(SCALE_NOTE_BOX, 'Not to scale', colors.mutedForeground),
     selectedElement ? renderSelection(selectedElement) : '',
   );
 }

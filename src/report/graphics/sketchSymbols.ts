@@ -8,12 +8,12 @@ interface SymbolDrawing extends Size {
   shapes: string[];
 }
 
-const OUTLINE = { stroke: colors.ink, 'stroke-width': 1.75, 'stroke-linejoin': 'round' };
+const OUTLINE = { stroke: colors.foreground, 'stroke-width': 1.75, 'stroke-linejoin': 'round' };
 
 /** The long dash and two dots that surveyors use for a boundary. */
 export const PROPERTY_LINE_STYLE = {
   fill: 'none',
-  stroke: colors.mutedInk,
+  stroke: colors.mutedForeground,
   'stroke-width': 2,
   'stroke-dasharray': '16 4 3 4 3 4',
 };
@@ -51,9 +51,9 @@ export const SYMBOL_DRAWINGS: Record<SketchSymbol, SymbolDrawing> = {
     shapes: [
       renderCenteredBox(84, 54, colors.building),
       renderElement('path', { d: 'M-42 27L-19 0H19L42 27Z', fill: colors.roofShade }),
-      renderDetail('M-42 27H42', colors.ink, OUTLINE),
-      renderElement('rect', { x: 6, y: -19, width: 10, height: 9, fill: colors.ink }),
-      renderDetail('M-42 -27L-19 0L-42 27M42 -27L19 0L42 27M-19 0H19', colors.ink),
+      renderDetail('M-42 27H42', colors.foreground, OUTLINE),
+      renderElement('rect', { x: 6, y: -19, width: 10, height: 9, fill: colors.foreground }),
+      renderDetail('M-42 -27L-19 0L-42 27M42 -27L19 0L42 27M-19 0H19', colors.foreground),
     ],
   },
   tank: {
@@ -61,8 +61,8 @@ export const SYMBOL_DRAWINGS: Record<SketchSymbol, SymbolDrawing> = {
     height: 26,
     shapes: [
       renderCenteredBox(46, 26, colors.concrete, 4),
-      renderDisc(-10.5, 6, colors.paper),
-      renderDisc(10.5, 6, colors.paper),
+      renderDisc(-10.5, 6, colors.background),
+      renderDisc(10.5, 6, colors.background),
     ],
   },
   distributionBox: {
@@ -70,7 +70,7 @@ export const SYMBOL_DRAWINGS: Record<SketchSymbol, SymbolDrawing> = {
     height: 20,
     shapes: [
       renderCenteredBox(20, 20, colors.concrete),
-      renderDetail('M-10 -10L10 10M10 -10L-10 10', colors.ink),
+      renderDetail('M-10 -10L10 10M10 -10L-10 10', colors.foreground),
     ],
   },
   field: {

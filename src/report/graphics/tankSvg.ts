@@ -53,18 +53,18 @@ function renderBox(left: number, top: number, right: number, bottom: number, fil
 function renderStructure(): string {
   const renderRiser = (left: number) =>
     renderBox(left, GROUND_Y, left + 28, CEILING_Y - WALL, colors.concrete) +
-    renderBox(left - 3, GROUND_Y - 4, left + 31, GROUND_Y, colors.ink);
+    renderBox(left - 3, GROUND_Y - 4, left + 31, GROUND_Y, colors.foreground);
 
   return [
     renderBox(0, GROUND_Y, TANK_WIDTH, FLOOR_Y + WALL + 5, colors.soil),
     renderBox(0, GROUND_Y - 1, TANK_WIDTH, GROUND_Y + 2, colors.grass),
     renderElement(
       'g',
-      { stroke: colors.ink, 'stroke-width': 1.25 },
+      { stroke: colors.foreground, 'stroke-width': 1.25 },
       renderRiser(LEFT_X + 4),
       renderRiser(RIGHT_X - 32),
       renderBox(LEFT_X - WALL, CEILING_Y - WALL, RIGHT_X + WALL, FLOOR_Y + WALL, colors.concrete),
-      renderBox(LEFT_X, CEILING_Y, RIGHT_X, FLOOR_Y, colors.paper),
+      renderBox(LEFT_X, CEILING_Y, RIGHT_X, FLOOR_Y, colors.background),
     ),
   ].join('');
 }
@@ -75,8 +75,8 @@ function renderTees(): string {
   const outlet = `M${TANK_WIDTH} 58H${RIGHT_X - 18}M${RIGHT_X - 18} 49V104`;
   const pipe = { d: inlet + outlet, fill: 'none', 'stroke-linecap': 'square' };
   return (
-    renderElement('path', { ...pipe, stroke: colors.ink, 'stroke-width': 8 }) +
-    renderElement('path', { ...pipe, stroke: colors.paper, 'stroke-width': 5.5 })
+    renderElement('path', { ...pipe, stroke: colors.foreground, 'stroke-width': 8 }) +
+    renderElement('path', { ...pipe, stroke: colors.background, 'stroke-width': 5.5 })
   );
 }
 
@@ -118,10 +118,15 @@ function renderLayerLabel({ name, inches, top, bottom }: Layer, index: number): 
   );
   const value = inches === null ? 'Unknown' : `${formatNumber(inches)} in`;
   return [
-    renderElement('path', { d: leader, fill: 'none', stroke: colors.ink, 'stroke-width': 1 }),
-    renderElement('circle', { cx: target.x, cy: target.y, r: 2, fill: colors.ink }),
-    renderText(LABEL_X, labelY - 3, 'start', colors.mutedInk, name),
-    renderText(LABEL_X, labelY + 12, 'start', colors.ink, value),
+    renderElement('path', {
+      d: leader,
+      fill: 'none',
+      stroke: colors.foreground,
+      'stroke-width': 1,
+    }),
+    renderElement('circle', { cx: target.x, cy: target.y, r: 2, fill: colors.foreground }),
+    renderText(LABEL_X, labelY - 3, 'start', colors.mutedForeground, name),
+    renderText(LABEL_X, labelY + 12, 'start', colors.foreground, value),
   ].join('');
 }
 
@@ -133,21 +138,21 @@ export function renderTankSvg(readings: TankReadings): string | null {
   const layers = listLayers(readings, solids);
   return renderSvg(
     { width: TANK_WIDTH, height: TANK_HEIGHT },
-    renderBox(0, 0, TANK_WIDTH, TANK_HEIGHT, colors.paper),
+    renderBox(0, 0, TANK_WIDTH, TANK_HEIGHT, colors.background),
     renderStructure(),
     ...layers.map(({ top, bottom, color }) =>
       renderBox(LEFT_X + 0.6, top, RIGHT_X - 0.6, bottom, color),
     ),
     renderTees(),
-    renderText(10, 43, 'start', colors.mutedInk, 'Inlet'),
-    renderText(LABEL_X, 48, 'start', colors.mutedInk, 'Outlet'),
+    renderText(10, 43, 'start', colors.mutedForeground, 'Inlet'),
+    renderText(LABEL_X, 48, 'start', colors.mutedForeground, 'Outlet'),
     renderDepthDimension(solids.liquidDepthInches),
     ...layers.map(renderLayerLabel),
     renderText(
       TANK_WIDTH / 2,
       TANK_HEIGHT - 6,
       'middle',
-      colors.mutedInk,
+      colors.mutedForeground,
       'Layers are to scale. Pipes are not.',
     ),
   );
