@@ -12,10 +12,10 @@ export const MAX_POINTS_PER_INSPECTION = 12_000;
 
 const INITIAL_TOLERANCE = 0.002;
 
-function thinPoints(points: Point[], tolerance = INITIAL_TOLERANCE): Point[] {
-  const thinnedPoints = simplifyPath(points, tolerance);
-  if (thinnedPoints.length <= MAX_FREEHAND_POINTS) return thinnedPoints;
-  return thinPoints(thinnedPoints, tolerance * 1.5);
+function simplifyToPointLimit(points: Point[], tolerance = INITIAL_TOLERANCE): Point[] {
+  const simplifiedPoints = simplifyPath(points, tolerance);
+  if (simplifiedPoints.length <= MAX_FREEHAND_POINTS) return simplifiedPoints;
+  return simplifyToPointLimit(simplifiedPoints, tolerance * 1.5);
 }
 
 /** Returns `null` when `stroke` is too short to be deliberate. */
@@ -23,7 +23,7 @@ export function createAnnotation(kind: AnnotationKind, stroke: Point[]): Annotat
   const ends = findDragEnds(stroke);
   if (!ends) return null;
 
-  if (kind === 'freehand') return { kind, points: thinPoints(stroke) };
+  if (kind === 'freehand') return { kind, points: simplifyToPointLimit(stroke) };
   if (kind === 'arrow') return isDrag(ends.start, ends.end) ? { kind, ...ends } : null;
 
   // The stroke's bounds serve both a diagonal drag and a loop drawn around the subject.

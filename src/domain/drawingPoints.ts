@@ -3,7 +3,7 @@ import type { Point } from './drawing';
 /** Three decimals are under 2 px on a 1600 px photo, and keep a stored point to 14 bytes. */
 const COORDINATE_SCALE = 1000;
 
-/** A shorter drag is a tap or a slip of the glove. */
+/** A shorter drag counts as a tap. */
 const MIN_DRAG_DISTANCE = 0.03;
 
 export function clampPoint(point: Point): Point {

@@ -7,7 +7,7 @@ import {
 import { clampPoint } from '@/domain/drawingPoints';
 
 const ARROW = { kind: 'arrow', start: [0.123, 0.456], end: [0.789, 0.987] };
-const SCRIBBLE = Array.from({ length: 3000 }, (_, index) =>
+const LONG_STROKE = Array.from({ length: 3000 }, (_, index) =>
   clampPoint([0.5 + Math.sin(index / 7) * 0.45, 0.5 + Math.cos(index / 11) * 0.45]),
 );
 
@@ -54,8 +54,8 @@ test('a freehand stroke keeps its corners and drops the points between them', ()
   ]);
 });
 
-test('a long scribble is thinned to the point limit', () => {
-  const pointCount = createAnnotation('freehand', SCRIBBLE).points.length;
+test('a long stroke is simplified to the point limit', () => {
+  const pointCount = createAnnotation('freehand', LONG_STROKE).points.length;
   expect(pointCount).toBeLessThanOrEqual(MAX_FREEHAND_POINTS);
 });
 
@@ -66,7 +66,7 @@ test('a photo with the most marks takes no more', () => {
 
 test.each([
   ['arrows', ARROW],
-  ['freehand strokes', { kind: 'freehand', points: SCRIBBLE.slice(0, MAX_FREEHAND_POINTS) }],
+  ['freehand strokes', { kind: 'freehand', points: LONG_STROKE.slice(0, MAX_FREEHAND_POINTS) }],
 ])('an inspection filled with %s holds under 200 KB of markup', (_, annotation) => {
   const photos = [];
   while (describeMarkupLimit({ annotations: [] }, photos) === null) {

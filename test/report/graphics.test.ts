@@ -3,9 +3,14 @@ import * as fc from 'fast-check';
 import { diagramColors } from '@/constants/theme';
 import { SKETCH_SYMBOLS } from '@/domain/drawing';
 import { renderAnnotationsSvg } from '@/report/graphics/annotationsSvg';
-import { layOutLabels } from '@/report/graphics/sketchLabels';
-import { getSymbolBox, measureOverlap } from '@/report/graphics/sketchLayout';
-import { renderSketchSvg, SKETCH_HEIGHT, SKETCH_WIDTH } from '@/report/graphics/sketchSvg';
+import { layoutLabels } from '@/report/graphics/sketchLabels';
+import {
+  getSymbolBox,
+  measureOverlap,
+  SKETCH_HEIGHT,
+  SKETCH_WIDTH,
+} from '@/report/graphics/sketchLayout';
+import { renderSketchSvg } from '@/report/graphics/sketchSvg';
 import { renderTankSvg } from '@/report/graphics/tankSvg';
 
 const buildSymbol = (symbol, center, label) => ({ kind: 'symbol', symbol, center, label });
@@ -49,7 +54,7 @@ describe('sketch', () => {
   });
 
   test('labels of adjacent symbols do not overlap', () => {
-    const [first, second] = layOutLabels([
+    const [first, second] = layoutLabels([
       buildSymbol('tank', [0.45, 0.5], 'Septic tank 1'),
       buildSymbol('tank', [0.6, 0.5], 'Septic tank 2'),
     ]);
@@ -70,7 +75,7 @@ describe('sketch', () => {
       fc.property(fc.array(element), (elements) => {
         const boxes = [
           ...elements.filter(({ kind }) => kind === 'symbol').map(getSymbolBox),
-          ...layOutLabels(elements).map(({ box }) => box),
+          ...layoutLabels(elements).map(({ box }) => box),
         ];
         return boxes.every(
           ({ x, y, width, height }) =>

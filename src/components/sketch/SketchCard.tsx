@@ -5,7 +5,8 @@ import { SummaryCard } from '@/components/ui/SummaryCard';
 import { useInspectionId } from '@/contexts/appContexts';
 import { describeSketch } from '@/domain/sketch';
 import { useInspectionSelector } from '@/hooks/useInspection';
-import { renderSketchSvg, SKETCH_HEIGHT, SKETCH_WIDTH } from '@/report/graphics/sketchSvg';
+import { SKETCH_HEIGHT, SKETCH_WIDTH } from '@/report/graphics/sketchLayout';
+import { renderSketchSvg } from '@/report/graphics/sketchSvg';
 
 export function SketchCard() {
   const navigation = useNavigation();

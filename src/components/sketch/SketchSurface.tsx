@@ -1,7 +1,8 @@
 import { DrawingSurface } from '@/components/drawing/DrawingSurface';
 import type { Point } from '@/domain/drawing';
 import { describeElement, describeSketch } from '@/domain/sketch';
-import { renderSketchSvg, SKETCH_HEIGHT, SKETCH_WIDTH } from '@/report/graphics/sketchSvg';
+import { SKETCH_HEIGHT, SKETCH_WIDTH } from '@/report/graphics/sketchLayout';
+import { renderSketchSvg } from '@/report/graphics/sketchSvg';
 
 import { getSelectedElement } from './sketchStrokes';
 import type { SketchEditor } from './useSketchEditor';

@@ -1,8 +1,8 @@
 import type { Point, SketchElement } from '@/domain/drawing';
 import { clampPoint, measureDistance, measureSegmentDistance } from '@/domain/drawingPoints';
 import type { LineElement } from '@/domain/sketch';
-import { layOutLabels } from '@/report/graphics/sketchLabels';
-import { getSymbolBox, SKETCH_SIZE, type Box } from '@/report/graphics/sketchLayout';
+import { layoutLabels } from '@/report/graphics/sketchLabels';
+import { getSymbolBox, SKETCH_SIZE, type CenteredBox } from '@/report/graphics/sketchLayout';
 import { toVector } from '@/report/graphics/svg';
 
 /** In sketch units, about points on a phone. It makes the thinnest line a 48 pt target. */
@@ -16,7 +16,7 @@ function toSketchUnits(point: Point): Point {
   return [x, y];
 }
 
-function measureBoxDistance([x, y]: Point, box: Box): number {
+function measureBoxDistance([x, y]: Point, box: CenteredBox): number {
   return Math.hypot(
     Math.max(0, Math.abs(x - box.x) - box.width / 2),
     Math.max(0, Math.abs(y - box.y) - box.height / 2),
@@ -32,7 +32,7 @@ function measureElementDistance(position: Point, element: SketchElement): number
 /** The index of the element or label nearest to `point`, the topmost in a tie, or `null`. */
 export function findElementIndex(elements: SketchElement[], point: Point): number | null {
   const position = toSketchUnits(point);
-  const labels = layOutLabels(elements);
+  const labels = layoutLabels(elements);
   const distances = elements.map((element) => {
     const label = labels.find((candidate) => candidate.element === element);
     const labelDistance = label ? measureBoxDistance(position, label.box) : Infinity;

@@ -9,7 +9,7 @@ import {
   SCALE_NOTE_BOX,
   SKETCH_SIZE,
   SKETCH_WIDTH,
-  type Box,
+  type CenteredBox,
 } from './sketchLayout';
 import { toVector, type Size, type Vector } from './svg';
 
@@ -25,7 +25,7 @@ const LINE_SAMPLE_SIZE = 10;
 export interface SketchLabel {
   element: SketchElement;
   text: string;
-  box: Box;
+  box: CenteredBox;
   isVertical: boolean;
 }
 
@@ -39,7 +39,7 @@ function interpolate(start: Vector, end: Vector, fraction: number): Vector {
 }
 
 /** Below, above, right and left of `box`. */
-function listAdjacentPositions(box: Box, size: Size): Vector[] {
+function listAdjacentPositions(box: CenteredBox, size: Size): Vector[] {
   const offsetX = (box.width + size.width) / 2 + LABEL_GAP;
   const offsetY = (box.height + size.height) / 2 + LABEL_GAP;
   return [
@@ -75,7 +75,7 @@ function listCandidatePositions(element: SketchElement, size: Size): Vector[] {
 }
 
 /** Boxes that cover an element. A line is covered by small boxes along it. */
-function listCoveringBoxes(element: SketchElement): Box[] {
+function listCoveringBoxes(element: SketchElement): CenteredBox[] {
   if (element.kind === 'symbol') return [getSymbolBox(element)];
 
   const start = toVector(element.start, SKETCH_SIZE);
@@ -95,7 +95,7 @@ function isVerticalPropertyLine(element: SketchElement): boolean {
 }
 
 /** Gives each label the position inside the sketch where it covers the least. */
-export function layOutLabels(elements: SketchElement[]): SketchLabel[] {
+export function layoutLabels(elements: SketchElement[]): SketchLabel[] {
   const labels: SketchLabel[] = [];
   const coveringBoxes = elements.map(listCoveringBoxes);
 

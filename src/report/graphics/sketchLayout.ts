@@ -10,12 +10,12 @@ export const SKETCH_SIZE: Size = { width: SKETCH_WIDTH, height: SKETCH_HEIGHT };
 const MARGIN = 5;
 
 /** `x` and `y` are the center. */
-export type Box = Vector & Size;
+export type CenteredBox = Vector & Size;
 
 /** Reserved for the "Not to scale" note. */
-export const SCALE_NOTE_BOX: Box = { x: 312, y: 389, width: 88, height: 18 };
+export const SCALE_NOTE_BOX: CenteredBox = { x: 312, y: 389, width: 88, height: 18 };
 
-export function clampBox(box: Box): Box {
+export function clampBox(box: CenteredBox): CenteredBox {
   const clampCenter = (center: number, extent: number, limit: number) =>
     Math.min(Math.max(center, MARGIN + extent / 2), limit - MARGIN - extent / 2);
   return {
@@ -26,7 +26,7 @@ export function clampBox(box: Box): Box {
 }
 
 /** A property line spans the sketch, parallel to the edge that it is nearest to. */
-export function getSymbolBox({ symbol, center }: SymbolElement): Box {
+export function getSymbolBox({ symbol, center }: SymbolElement): CenteredBox {
   const { width, height } = SYMBOL_DRAWINGS[symbol];
   const position = toVector(center, SKETCH_SIZE);
   if (symbol !== 'propertyLine') return clampBox({ ...position, width, height });
@@ -39,7 +39,7 @@ export function getSymbolBox({ symbol, center }: SymbolElement): Box {
   );
 }
 
-export function measureOverlap(first: Box, second: Box): number {
+export function measureOverlap(first: CenteredBox, second: CenteredBox): number {
   const width = (first.width + second.width) / 2 - Math.abs(first.x - second.x);
   const height = (first.height + second.height) / 2 - Math.abs(first.y - second.y);
   return (

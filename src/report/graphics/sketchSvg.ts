@@ -3,24 +3,25 @@ import type { SketchElement } from '@/domain/drawing';
 import type { LineElement, SymbolElement } from '@/domain/sketch';
 
 import { markup } from '../markup';
-import { LABEL_STYLE, layOutLabels, type SketchLabel } from './sketchLabels';
+import { LABEL_STYLE, layoutLabels, type SketchLabel } from './sketchLabels';
 import {
   getSymbolBox,
   SCALE_NOTE_BOX,
   SKETCH_HEIGHT,
   SKETCH_SIZE,
   SKETCH_WIDTH,
-  type Box,
+  type CenteredBox,
 } from './sketchLayout';
 import { PROPERTY_LINE_STYLE, SYMBOL_DRAWINGS } from './sketchSymbols';
 import { formatArrowhead, formatPolyline, renderElement, renderSvg, toVector } from './svg';
 
-export { SKETCH_HEIGHT, SKETCH_WIDTH };
-
 const GRID_SPACING = 20;
 const BASELINE_OFFSET = 4.6;
 
-function renderBox({ x, y, width, height }: Box, style: Record<string, string | number>): string {
+function renderBox(
+  { x, y, width, height }: CenteredBox,
+  style: Record<string, string | number>,
+): string {
   return renderElement('rect', { x: x - width / 2, y: y - height / 2, width, height, ...style });
 }
 
@@ -74,7 +75,7 @@ function renderLine(element: LineElement): string {
   return renderElement('path', { d, stroke: colors.dimension, 'stroke-width': 1.5, ...style });
 }
 
-function renderCaption(box: Box, text: string, fill: string, isVertical = false): string {
+function renderCaption(box: CenteredBox, text: string, fill: string, isVertical = false): string {
   const rotation = isVertical ? -90 : 0;
   const attributes = {
     y: BASELINE_OFFSET,
@@ -127,7 +128,7 @@ export function renderSketchSvg(
     renderGrid(),
     ...elements.filter((element) => element.kind === 'symbol').map(renderSymbol),
     ...elements.filter((element) => element.kind === 'line').map(renderLine),
-    ...layOutLabels(elements).map(renderLabel),
+    ...layoutLabels(elements).map(renderLabel),
     renderCaption(SCALE_NOTE_BOX, 'Not to scale', colors.mutedForeground),
     selectedElement ? renderSelection(selectedElement) : '',
   );

@@ -14,14 +14,14 @@ export interface Vector {
 /** Values are the program's own. Users' text goes in an element's content, escaped. */
 type Attributes = Record<string, string | number>;
 
-function formatCoordinate(value: number): number {
+function roundCoordinate(value: number): number {
   return Math.round(value * 100) / 100;
 }
 
 export function renderElement(tag: string, attributes: Attributes, ...children: string[]): string {
   const attributeText = Object.entries(attributes)
     .map(([name, value]) => {
-      return ` ${name}="${typeof value === 'number' ? formatCoordinate(value) : value}"`;
+      return ` ${name}="${typeof value === 'number' ? roundCoordinate(value) : value}"`;
     })
     .join('');
   return `<${tag}${attributeText}>${children.join('')}</${tag}>`;
@@ -41,7 +41,7 @@ export function renderSvg({ width, height }: Size, ...children: string[]): strin
 
 /** Path data for straight segments through `vectors`. */
 export function formatPolyline(...vectors: Vector[]): string {
-  return `M${vectors.map(({ x, y }) => `${formatCoordinate(x)} ${formatCoordinate(y)}`).join('L')}`;
+  return `M${vectors.map(({ x, y }) => `${roundCoordinate(x)} ${roundCoordinate(y)}`).join('L')}`;
 }
 
 export function toVector([x, y]: Point, { width, height }: Size): Vector {
