@@ -1,11 +1,11 @@
 import { usePurchaseUpdates } from '@/hooks/usePurchaseUpdates';
 import { useRestoreCleanup } from '@/hooks/useRestoreCleanup';
-import { useStorageUpkeep } from '@/hooks/useStorageUpkeep';
+import { useStorageMaintenance } from '@/hooks/useStorageMaintenance';
 import { useSyncTriggers } from '@/hooks/useSyncTriggers';
 
 /** Work that goes on whichever screen is showing. */
 export function BackgroundTasks() {
-  useStorageUpkeep();
+  useStorageMaintenance();
   usePurchaseUpdates();
   useRestoreCleanup();
   useSyncTriggers();

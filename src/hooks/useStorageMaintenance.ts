@@ -8,7 +8,7 @@ import { useAppStateChange } from './useAppStateChange';
 const RETRY_INTERVAL_MS = 5000;
 
 /** Retries failed writes, and saves the index when the app leaves the foreground. */
-export function useStorageUpkeep(): void {
+export function useStorageMaintenance(): void {
   const { storage, index } = useStores();
   const hasWriteFailed = useStore(storage.state, (state) => state.hasWriteFailed);
 
