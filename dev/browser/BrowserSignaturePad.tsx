@@ -5,17 +5,17 @@ import type { SignaturePadProps } from '@/services/views/deviceViews';
 
 import { getDataUrlPayload } from './base64';
 
-const INK_MARGIN = 6;
+const STROKE_MARGIN = 6;
 
-function cropToInk(canvas: HTMLCanvasElement, pad: SignaturePad): string {
+function cropToStrokes(canvas: HTMLCanvasElement, pad: SignaturePad): string {
   const points = pad.toData().flatMap((stroke) => stroke.points);
   const xValues = points.map((point) => point.x);
   const yValues = points.map((point) => point.y);
-  const left = Math.min(...xValues) - INK_MARGIN;
-  const top = Math.min(...yValues) - INK_MARGIN;
+  const left = Math.min(...xValues) - STROKE_MARGIN;
+  const top = Math.min(...yValues) - STROKE_MARGIN;
   const croppedCanvas = Object.assign(document.createElement('canvas'), {
-    width: Math.max(...xValues) + INK_MARGIN - left,
-    height: Math.max(...yValues) + INK_MARGIN - top,
+    width: Math.max(...xValues) + STROKE_MARGIN - left,
+    height: Math.max(...yValues) + STROKE_MARGIN - top,
   });
   croppedCanvas.getContext('2d')?.drawImage(canvas, -left, -top);
   return getDataUrlPayload(croppedCanvas.toDataURL());
@@ -47,7 +47,7 @@ export function BrowserSignaturePad({ ref, penColor, onStrokeEnd }: SignaturePad
   useImperativeHandle(ref, () => ({
     async readPng() {
       const [canvas, pad] = [canvasRef.current, padRef.current];
-      return canvas && pad && pad.toData().length > 0 ? cropToInk(canvas, pad) : null;
+      return canvas && pad && pad.toData().length > 0 ? cropToStrokes(canvas, pad) : null;
     },
     clearStrokes: () => padRef.current?.clear(),
   }));

@@ -22,7 +22,7 @@ export function searchSummaries(
   );
 }
 
-/** `summaries` is newest first. A later visit to the same address settles an earlier due date. */
+/** `summaries` is newest first. A later visit to the same address supersedes an earlier due date. */
 function listDueSummaries(summaries: InspectionSummary[], today: string): InspectionSummary[] {
   const lastDueDate = toCalendarDate(addDays(parseISO(today), DUE_WITHIN_DAYS));
   const latestDates = new Map<string, string>();

@@ -12,7 +12,7 @@ function summarizeVisit(inspection: Inspection): PreviousVisit {
   };
 }
 
-/** Copies what describes the property. Answers, measurements and the day's weather stay behind. */
+/** Copies what describes the property. Answers, measurements and the weather are not copied. */
 export function copyFromPreviousVisit(inspection: Inspection, previous: Inspection): Inspection {
   const { bedrooms, occupants, tankGallons, tankMaterial } = previous.system;
   const { yearInstalled, lastPumped, permitNumber } = previous.system;

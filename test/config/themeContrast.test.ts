@@ -16,10 +16,10 @@ function computeContrast(...hexColors) {
   return (lighter + 0.05) / (darker + 0.05);
 }
 
-const GROUNDS = ['background', 'surface', 'surfaceMuted', 'inputBackground', 'primaryTint'];
+const BACKGROUNDS = ['background', 'surface', 'surfaceMuted', 'inputBackground', 'primaryTint'];
 const TEXT_PAIRS = [
-  ...['text', 'textSecondary', 'link', 'danger'].flatMap((ink) =>
-    GROUNDS.map((ground) => [ink, ground]),
+  ...['text', 'textSecondary', 'link', 'danger'].flatMap((foreground) =>
+    BACKGROUNDS.map((background) => [foreground, background]),
   ),
   ['text', 'border'],
   ['text', 'primaryTintStrong'],
@@ -33,8 +33,10 @@ describe.each([
   ['light', lightTheme],
   ['dark', darkTheme],
 ])('%s theme', (_name, { colors, statusColors }) => {
-  test.each(TEXT_PAIRS)('%s is readable on %s', (ink, ground) => {
-    expect(computeContrast(colors[ink], colors[ground])).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+  test.each(TEXT_PAIRS)('%s is readable on %s', (foreground, background) => {
+    expect(computeContrast(colors[foreground], colors[background])).toBeGreaterThanOrEqual(
+      MIN_TEXT_CONTRAST,
+    );
   });
 
   test.each(Object.entries(statusColors))('%s badges and tiles are readable', (_status, tone) => {
@@ -45,8 +47,8 @@ describe.each([
 
 test.each(['heroValue', 'heroText'])(
   '%s is readable on the lighter end of the hero card',
-  (ink) => {
-    const contrast = computeContrast(brandColors[ink], brandColors.heroEnd);
+  (foreground) => {
+    const contrast = computeContrast(brandColors[foreground], brandColors.heroEnd);
     expect(contrast).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
   },
 );

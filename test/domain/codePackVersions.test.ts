@@ -15,6 +15,6 @@ test.each([
   expect(findNearestPack(packs, 'texas', recordedVersion).version).toBe(expectedVersion);
 });
 
-test('another jurisdiction’s pack never stands in', () => {
+test('another jurisdiction’s pack is never substituted', () => {
   expect(findNearestPack(packs, 'massachusetts', '2027.9')).toBeUndefined();
 });

@@ -27,7 +27,7 @@ test('Due lists overdue and upcoming dates, soonest first', () => {
   expect(dueDates).toEqual(['2026-01-01', '2027-05-31']);
 });
 
-test('a later visit to the same address settles a due date', () => {
+test('a later visit to the same address supersedes a due date', () => {
   const summaries = [
     buildSummary({ address: '1 MAIN ST.', date: '2027-04-30' }),
     buildSummary({ address: '1 Main St', date: '2027-01-08', nextServiceDate: '2027-05-08' }),

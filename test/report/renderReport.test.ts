@@ -161,7 +161,7 @@ describe('photos', () => {
     );
   });
 
-  it.each(['Photo', 'Signature', 'Logo'])('labels the place of a missing %s', (subject) => {
+  it.each(['Photo', 'Signature', 'Logo'])('prints a placeholder for a missing %s', (subject) => {
     const { html } = renderReport(createInput(createFullInspection()), new Map());
 
     expect(html).toContain(`${subject} not available`);

@@ -92,7 +92,7 @@ describe('deleting', () => {
     expect(screen.getByText('418 Cedar Hollow Rd')).toBeOnTheScreen();
   });
 
-  test('deleting from the hub returns to the list', async () => {
+  test('deleting from the open inspection returns to the list', async () => {
     await renderApp({ inspections: [cedar] });
     await openInspection(cedar.details.address);
     await pressButton('Inspection options');

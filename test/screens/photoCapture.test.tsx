@@ -61,7 +61,7 @@ test('a photo taken while the app was terminated reaches its item at the next la
   expect(queryThumbnails()).toHaveLength(1);
 });
 
-test('an import cut short by termination resumes at the next launch', async () => {
+test('an import interrupted by termination resumes at the next launch', async () => {
   const { services } = await renderInspection();
   services.images.resizeImage.mockImplementationOnce(createPendingPromise);
   await pressButton(CAMERA_BUTTON);

@@ -4,13 +4,13 @@ import { Pressable, TextInput, View } from 'react-native';
 
 /** Pressing the pad draws a stroke. */
 function SignaturePad({ ref, onStrokeEnd }) {
-  const [hasInk, setHasInk] = useState(false);
+  const [hasStrokes, setHasStrokes] = useState(false);
   useImperativeHandle(ref, () => ({
-    readPng: async () => (hasInk ? Buffer.from('signature').toString('base64') : null),
-    clearStrokes: () => setHasInk(false),
+    readPng: async () => (hasStrokes ? Buffer.from('signature').toString('base64') : null),
+    clearStrokes: () => setHasStrokes(false),
   }));
   function drawStroke() {
-    setHasInk(true);
+    setHasStrokes(true);
     onStrokeEnd();
   }
   return <Pressable testID="signature-pad" onPress={drawStroke} />;

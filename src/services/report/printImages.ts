@@ -19,8 +19,8 @@ const EXPECTED_ASPECT_RATIO = 4 / 3;
 const MAX_PHOTO_EDGE = 1000;
 const MIN_PHOTO_EDGE = 160;
 
-const LOGO_OPTIONS: ResizeOptions = { maxEdge: 320, quality: 1, format: 'png' };
-const SIGNATURE_OPTIONS: ResizeOptions = { maxEdge: 600, quality: 1, format: 'png' };
+const PRINTED_LOGO_OPTIONS: ResizeOptions = { maxEdge: 320, quality: 1, format: 'png' };
+const PRINTED_SIGNATURE_OPTIONS: ResizeOptions = { maxEdge: 600, quality: 1, format: 'png' };
 
 function computePhotoEdge(maxByteCount: number): number {
   const edge = Math.sqrt((maxByteCount / EXPECTED_BYTES_PER_PIXEL) * EXPECTED_ASPECT_RATIO);
@@ -48,10 +48,13 @@ export function listPrintImages(inspection: Inspection, profile: Profile): Print
     ...listPhotoImages(inspection),
     ...listOptionalImage(
       findPrintedSignature(inspection, 'inspector')?.filePath,
-      SIGNATURE_OPTIONS,
+      PRINTED_SIGNATURE_OPTIONS,
     ),
-    ...listOptionalImage(findPrintedSignature(inspection, 'client')?.filePath, SIGNATURE_OPTIONS),
-    ...listOptionalImage(profile.logoPath, LOGO_OPTIONS),
+    ...listOptionalImage(
+      findPrintedSignature(inspection, 'client')?.filePath,
+      PRINTED_SIGNATURE_OPTIONS,
+    ),
+    ...listOptionalImage(profile.logoPath, PRINTED_LOGO_OPTIONS),
   ];
 }
 

@@ -56,7 +56,7 @@ export function DeviceSignaturePad({ ref, penColor, onStrokeEnd }: SignaturePadP
         hasStrokeRef.current = true;
         onStrokeEnd();
       }}
-      // The URL is `data:,` when a rotation has left all the ink outside the canvas.
+      // The URL is `data:,` when a rotation has left every stroke outside the canvas.
       onOK={(url) =>
         resolveReads(url.startsWith(PNG_URL_PREFIX) ? url.slice(PNG_URL_PREFIX.length) : null)
       }

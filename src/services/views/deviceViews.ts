@@ -1,7 +1,7 @@
 import type { ComponentType, Ref } from 'react';
 
 export interface SignaturePadHandle {
-  /** Resolves with a PNG as base64, trimmed to the ink, or with null when the pad is empty. */
+  /** Resolves with a PNG as base64, trimmed to the strokes, or with null when the pad is empty. */
   readPng(): Promise<string | null>;
   clearStrokes(): void;
 }
