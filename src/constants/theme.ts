@@ -2,7 +2,7 @@ const NAVY = '#11224e';
 const ORANGE = '#f87b1b';
 const WHITE = '#ffffff';
 
-/** Colours that are the same in both themes and in the report. */
+/** Colors that are the same in both themes and in the report. */
 export const brandColors = {
   navy: NAVY,
   orange: ORANGE,

@@ -18,7 +18,7 @@ export interface DialogChoice<Value> {
 
 export interface Dialogs {
   showMessage(text: DialogText): Promise<void>;
-  /** The `danger` tone also colours the confirming button. */
+  /** The `danger` tone also colors the confirming button. */
   askConfirmation(
     question: DialogText & { confirmLabel: string; cancelLabel?: string },
   ): Promise<boolean>;
