@@ -1,4 +1,3 @@
-import { execFileSync } from 'node:child_process';
 import { writeFile } from 'node:fs/promises';
 
 import { expect, test, type Browser, type Page } from '@playwright/test';
@@ -18,6 +17,7 @@ import {
   createNumberedText,
   LID_ITEM_LABEL,
 } from '../test/report/reportInputs';
+import { readPdfPages } from './support/pdf';
 
 test.use({ viewport: { width: 1000, height: 1100 }, isMobile: false });
 
@@ -47,11 +47,7 @@ async function printAndRead(browser: Browser, input: ReportInput) {
   const pdfPath = test.info().outputPath('report.pdf');
   await writeFile(test.info().outputPath('report.html'), report.html);
   await writeFile(pdfPath, report.pdf);
-  const pageTexts = execFileSync('pdftotext', ['-raw', pdfPath, '-'], { encoding: 'utf8' })
-    .split('\f')
-    .slice(0, -1)
-    .map((text) => text.replace(/\s+/g, ' '));
-  return { ...report, pageTexts };
+  return { ...report, pageTexts: readPdfPages(pdfPath) };
 }
 
 /** Describes each element whose rendered size disagrees with the size computed for it. */
