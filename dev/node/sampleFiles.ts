@@ -58,7 +58,7 @@ async function writeSvgAsPng(files: FileStore, path: string, svg: string): Promi
 /** Writes the sample logo, the signatures, and `photos` in the order of the photo records. */
 export async function writeSampleFiles(
   files: FileStore,
-  inspection: Inspection,
+  inspection: Pick<Inspection, 'photos' | 'signatures'>,
   photos: StoredPhoto[],
 ): Promise<void> {
   await writeSvgAsPng(files, SAMPLE_LOGO_PATH, SAMPLE_LOGO_SVG);
