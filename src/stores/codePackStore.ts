@@ -10,7 +10,8 @@ import type { Storage } from './persistence/storage';
 export const CODE_PACK_KEY_PREFIX = 'code-pack/';
 export const DEFAULT_CODE_PACK_ID = genericPack.id;
 
-const BUNDLED_PACKS = [genericPack, texasPack];
+/** A test validates these files, so that launch does not have to. */
+const BUNDLED_PACKS = [genericPack, texasPack] as CodePack[];
 
 export interface CodePackStore {
   /** Every version on the device, bundled ones first. */
@@ -32,7 +33,7 @@ export async function loadCodePackStore(
     storedNames.map((name) => storage.readValue(CODE_PACK_KEY_PREFIX + name, codePackSchema)),
   );
   const packs = createStore<CodePack[]>(() => [
-    ...BUNDLED_PACKS.map((pack) => codePackSchema.parse(pack)),
+    ...BUNDLED_PACKS,
     ...results.flatMap((result) => (result.status === 'valid' ? [result.value] : [])),
   ]);
 

@@ -56,10 +56,11 @@ export function ChecklistScreen() {
       }
     >
       <View ref={contentRef} collapsable={false} style={styles.content}>
-        {sectionTitles.map((title) => (
+        {sectionTitles.map((title, index) => (
           <ChecklistSection
             key={title}
             title={title}
+            isInitiallyVisible={index === 0}
             onPassRest={passRest}
             onRowRef={registerRow}
           />

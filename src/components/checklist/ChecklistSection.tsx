@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -14,11 +15,16 @@ import { ChecklistRow } from './ChecklistRow';
 
 interface ChecklistSectionProps {
   title: string;
+  /** The rows of a section below the first screenful mount in the background, after it shows. */
+  isInitiallyVisible: boolean;
   onPassRest(section: string): void;
   onRowRef(itemId: string, view: View | null): void;
 }
 
-function SectionProgress({ title, onPassRest }: Omit<ChecklistSectionProps, 'onRowRef'>) {
+function SectionProgress({
+  title,
+  onPassRest,
+}: Pick<ChecklistSectionProps, 'title' | 'onPassRest'>) {
   const counts = useInspectionSelector((inspection) =>
     countStatuses(listSectionItems(inspection, title)),
   );
@@ -43,16 +49,22 @@ function SectionProgress({ title, onPassRest }: Omit<ChecklistSectionProps, 'onR
   );
 }
 
-export function ChecklistSection({ title, onPassRest, onRowRef }: ChecklistSectionProps) {
+export function ChecklistSection({
+  title,
+  isInitiallyVisible,
+  onPassRest,
+  onRowRef,
+}: ChecklistSectionProps) {
   const navigation = useNavigation();
   const inspectionId = useInspectionId();
   const itemIds = useInspectionSelector((inspection) =>
     listSectionItems(inspection, title).map((item) => item.id),
   );
+  const mountedItemIds = useDeferredValue(true, isInitiallyVisible) ? itemIds : [];
   return (
     <>
       <SectionProgress title={title} onPassRest={onPassRest} />
-      {itemIds.map((itemId) => (
+      {mountedItemIds.map((itemId) => (
         <View key={itemId} collapsable={false} ref={(view) => onRowRef(itemId, view)}>
           <ChecklistRow itemId={itemId} />
         </View>

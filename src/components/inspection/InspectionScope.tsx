@@ -17,7 +17,8 @@ interface InspectionScopeProps {
 export function InspectionScope({ inspectionId, children }: InspectionScopeProps) {
   const { inspections } = useStores();
   const [isUnreadable, setIsUnreadable] = useState(false);
-  const state = useStore(inspections.openInspections, ({ [inspectionId]: inspection }) => {
+  const state = useStore(inspections.openInspections, (openInspections) => {
+    const inspection = openInspections[inspectionId];
     if (inspection === undefined) return 'loading';
     return inspection?.deletedAt === null ? 'open' : 'deleted';
   });

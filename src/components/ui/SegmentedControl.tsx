@@ -38,7 +38,8 @@ export function SegmentedControl<Value extends string>({
             key={option.value}
             label={option.label}
             role={role}
-            {...{ [role === 'tab' ? 'aria-selected' : 'aria-checked']: isSelected }}
+            aria-selected={role === 'tab' ? isSelected : undefined}
+            aria-checked={role === 'radio' ? isSelected : undefined}
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && { backgroundColor: colors.inverseSurface }]}
           >
