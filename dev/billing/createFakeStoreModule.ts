@@ -6,7 +6,7 @@ import type {
 import { simulateFault } from '../outcomes/simulate';
 import type { DevSettings } from '../settings/definitions';
 
-export const FAKE_PRICE = '$49.99';
+const FAKE_PRICE = '$49.99';
 export const FAKE_TRANSACTION_ID = 'fake-transaction';
 
 export type FakeStoreState = Pick<DevSettings, 'store' | 'storePurchase'>;

@@ -12,7 +12,7 @@ import type { components, paths } from '@/services/registry/api.gen';
 
 import { createDatabase } from './devDatabase';
 
-export const DEV_PUBLISHER = { email: 'publisher@example.com', password: 'tankside-dev-only' };
+const DEV_PUBLISHER = { email: 'publisher@example.com', password: 'tankside-dev-only' };
 
 const PACK_DIRECTORIES = ['assets/code-packs', 'code-packs/registry'];
 const runFile = promisify(execFile);

@@ -3,7 +3,7 @@ import type { KeyValueStore } from '@/services/keyValue/keyValueStore';
 
 import { getDevSetting } from '../settings/devSettings';
 
-export function requireDiskSpace<Args extends unknown[]>(write: (...args: Args) => Promise<void>) {
+function requireDiskSpace<Args extends unknown[]>(write: (...args: Args) => Promise<void>) {
   return async (...args: Args) => {
     if (getDevSetting('disk') === 'full') throw new Error('ENOSPC: no space left on device');
     await write(...args);

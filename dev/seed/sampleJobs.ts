@@ -13,7 +13,7 @@ import {
 } from '@/domain/inspectionStatus';
 import type { SystemType } from '@/domain/systemType';
 
-export interface SampleJob {
+interface SampleJob {
   clientName: string;
   address: string;
   systemType: SystemType;

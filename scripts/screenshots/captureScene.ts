@@ -25,7 +25,7 @@ function listScrollOffsets(contentHeight: number, viewportHeight: number): numbe
   return Array.from({ length: stepCount + 1 }, (_value, step) => (maxOffset * step) / stepCount);
 }
 
-export async function captureFrame(page: Page): Promise<Buffer> {
+async function captureFrame(page: Page): Promise<Buffer> {
   await waitForRendering(page);
   return page.screenshot({ type: 'jpeg', quality: 90 });
 }

@@ -8,7 +8,7 @@ export const MAX_ANNOTATIONS_PER_PHOTO = 30;
 export const MAX_FREEHAND_POINTS = 120;
 
 /** About 14 bytes a point, so all markup takes under 200 KB of Android's 2 MB value limit. */
-export const MAX_POINTS_PER_INSPECTION = 12_000;
+const MAX_POINTS_PER_INSPECTION = 12_000;
 
 const INITIAL_TOLERANCE = 0.002;
 

@@ -8,7 +8,7 @@ import { formatCount } from './text';
 
 const USUAL_INTERVALS_IN_MONTHS = [12, 36];
 
-export interface ServiceDateSuggestion {
+interface ServiceDateSuggestion {
   label: string;
   date: string;
 }

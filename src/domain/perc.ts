@@ -7,7 +7,7 @@ import {
 } from './numberInput';
 import { containsFraction, formatTapeFraction, parseTapeFraction } from './tapeFraction';
 
-export interface PercMeasurement {
+interface PercMeasurement {
   minutes: number;
   inches: number;
 }

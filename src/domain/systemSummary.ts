@@ -9,7 +9,7 @@ import { formatCount } from './text';
 
 export type SystemValues = Omit<SystemDetails, keyof SyncedRecord>;
 
-export interface SystemFact {
+interface SystemFact {
   label: string;
   value: string;
 }

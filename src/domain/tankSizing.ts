@@ -9,7 +9,7 @@ export const DAILY_FLOW_RULES: NumberRules = {
   allowsThousands: true,
 };
 
-export interface TankSizeInput {
+interface TankSizeInput {
   bedrooms?: number | null;
   dailyFlowGpd?: number | null;
 }

@@ -5,7 +5,7 @@ import type { PriceResult, UnlockResult } from '@/services/billing/billing';
 
 import { useExclusiveTask } from './useExclusiveTask';
 
-export type StoreOperation = 'buyUnlock' | 'restorePurchase';
+type StoreOperation = 'buyUnlock' | 'restorePurchase';
 
 interface StoreRequest {
   operation: StoreOperation;

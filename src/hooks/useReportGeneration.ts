@@ -8,7 +8,7 @@ import { useInspectionPack } from './useCodePacks';
 import { useEditInspection, useGetInspection } from './useInspection';
 import { useProfile } from './useProfile';
 
-export type GenerationState =
+type GenerationState =
   | { status: 'generating'; fraction: number }
   | { status: 'failed' }
   | { status: 'ready'; report: GeneratedReport };

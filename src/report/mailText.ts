@@ -6,7 +6,7 @@ import type { Profile } from '@/domain/profile';
 import { computeOverallResult, countStatuses, STATUS_LABELS } from '@/domain/result';
 import { formatCount } from '@/domain/text';
 
-export interface ReportMail {
+interface ReportMail {
   subject: string;
   /** Plain text. */
   body: string;

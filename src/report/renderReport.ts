@@ -5,7 +5,7 @@ import type { ReportImages, ReportInput } from './reportInput';
 import { REPORT_TITLE } from './sections/overview';
 import { createStyleSheet, PREVIEW_WIDTH } from './styleSheet';
 
-export interface RenderedReport {
+interface RenderedReport {
   html: string;
   pageCount: number;
 }

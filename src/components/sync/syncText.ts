@@ -8,7 +8,7 @@ import type { SyncState } from '@/stores/sync/syncController';
 
 type ProviderName = CloudSync['providerName'];
 
-export interface SyncStatusText {
+interface SyncStatusText {
   title: string;
   /** Short facts, such as the cause and the pending count. */
   details: string[];

@@ -49,11 +49,11 @@ export function toVector([x, y]: Point, { width, height }: Size): Vector {
 }
 
 /** Returns the position `distance` from `origin` in the direction `angle`, in radians. */
-export function offsetVector(origin: Vector, angle: number, distance: number): Vector {
+function offsetVector(origin: Vector, angle: number, distance: number): Vector {
   return { x: origin.x + Math.cos(angle) * distance, y: origin.y + Math.sin(angle) * distance };
 }
 
-export function getAngle(from: Vector, to: Vector): number {
+function getAngle(from: Vector, to: Vector): number {
   return Math.atan2(to.y - from.y, to.x - from.x);
 }
 

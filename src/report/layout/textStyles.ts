@@ -2,7 +2,7 @@ import { lightTheme } from '@/constants/theme';
 
 import type { TextMetrics } from './measureText';
 
-export interface TextStyle extends TextMetrics {
+interface TextStyle extends TextMetrics {
   lineHeight: number;
   /** Inherited when omitted. */
   color?: string;

@@ -9,7 +9,7 @@ import { CONTENT_WIDTH } from '../layout/pageGeometry';
 import { createText } from '../layout/text';
 import { createPanel, PANEL_PADDING } from './section';
 
-export interface Fact {
+interface Fact {
   label: string;
   value: string;
 }

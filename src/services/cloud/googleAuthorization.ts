@@ -5,7 +5,7 @@ import type { SignInResult } from './cloudFiles';
 /** Grants the app's own hidden directory, and none of the user's other Drive files. */
 const APP_DATA_SCOPE = 'https://www.googleapis.com/auth/drive.appdata';
 
-export interface GoogleAuthorization {
+interface GoogleAuthorization {
   signIn(): Promise<SignInResult>;
   /** Resolves with null when signed out. Play services caches the token until it expires. */
   getAccessToken(): Promise<string | null>;

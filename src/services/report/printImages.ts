@@ -4,7 +4,7 @@ import type { Profile } from '@/domain/profile';
 import { findPrintedSignature } from '@/domain/signatures';
 import type { ImageProcessor, ResizeOptions } from '@/services/images/imageProcessor';
 
-export interface PrintImage {
+interface PrintImage {
   path: string;
   options: ResizeOptions;
   maxByteCount: number;

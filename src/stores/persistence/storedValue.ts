@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { KeyValueStore } from '@/services/keyValue/keyValueStore';
 
-export const STORAGE_FORMAT_VERSION = 1;
+const STORAGE_FORMAT_VERSION = 1;
 
 const envelopeSchema = z.object({
   formatVersion: z.literal(STORAGE_FORMAT_VERSION),
