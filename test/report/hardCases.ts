@@ -1,4 +1,9 @@
-import { MAX_ADDRESS_LENGTH, MAX_NAME_LENGTH, MAX_REASON_LENGTH } from '@/constants/limits';
+import {
+  MAX_ADDRESS_LENGTH,
+  MAX_NAME_LENGTH,
+  MAX_REASON_LENGTH,
+  MAX_SHORT_TEXT_LENGTH,
+} from '@/constants/limits';
 import { editItem } from '@/domain/checklistEdits';
 import { editRecord } from '@/domain/inspectionEdits';
 import { addPercReading } from '@/domain/percReadings';
@@ -38,7 +43,7 @@ const MULTILINGUAL_TEXT = [
 export function fillEveryField(text: string): ReportInput {
   const cutText = (length: number) => text.slice(0, length).replace(/[\ud800-\udbff]$/, '');
   const name = cutText(MAX_NAME_LENGTH);
-  const shortText = cutText(60);
+  const shortText = cutText(MAX_SHORT_TEXT_LENGTH);
 
   let inspection = addSiteItem(createFullInspection(0), name);
   inspection = editItem(inspection, LID_ITEM_ID, { status: 'fail', note: text });

@@ -7,6 +7,7 @@ import { CONTENT_HEIGHT } from '@/report/layout/pageGeometry';
 import { layoutReport } from '@/report/layoutReport';
 import { renderReport } from '@/report/renderReport';
 import type { ReportInput } from '@/report/reportInput';
+import { texasPack } from '../support/builders';
 
 import { fillEveryField, HARD_CASES } from './hardCases';
 import {
@@ -22,7 +23,6 @@ import {
   createUnansweredInspection,
   LID_ITEM_ID,
   LID_ITEM_LABEL,
-  PACK,
 } from './reportInputs';
 
 function renderHtml(input: ReportInput): string {
@@ -113,7 +113,9 @@ describe('checklist', () => {
   });
 
   it('leaves out the items of another system type', () => {
-    expect(printText(applyTemplate(answerLidItem(), PACK, 'gravity'))).not.toContain('Aerator');
+    expect(printText(applyTemplate(answerLidItem(), texasPack, 'gravity'))).not.toContain(
+      'Aerator',
+    );
   });
 
   it('repeats the item above a note that continues on the next page', () => {
@@ -205,7 +207,10 @@ describe('last page', () => {
   });
 
   it('ends with the pack, its notice and the disclaimer', () => {
-    const input = { ...createInput(answerLidItem()), pack: { ...PACK, notice: 'Draft values.' } };
+    const input = {
+      ...createInput(answerLidItem()),
+      pack: { ...texasPack, notice: 'Draft values.' },
+    };
 
     expect(listPageTexts(renderHtml(input)).at(-1)?.split('Written under ')[1]).toBe(
       `the Texas code pack, version 2027.1. Draft values. ${DISCLAIMER}`,

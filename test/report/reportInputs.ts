@@ -1,22 +1,18 @@
-import { addCustomItem, editItem, getItemId } from '@/domain/checklistEdits';
-import { codePackSchema } from '@/domain/codePack';
-import type { ChecklistItem, Inspection, Photo } from '@/domain/inspection';
-import { createInspection, listImagePaths } from '@/domain/inspectionEdits';
+import { addCustomItem, editItem, getItemId, type ItemAnswer } from '@/domain/checklistEdits';
+import type { Inspection, Photo } from '@/domain/inspection';
+import { listImagePaths } from '@/domain/inspectionEdits';
 import { addPhoto, editPhoto } from '@/domain/photoEdits';
 import { listProfileImagePaths, type Profile } from '@/domain/profile';
 import type { ReportImages, ReportInput } from '@/report/reportInput';
 
-import texasPack from '../../assets/code-packs/texas-2027.1.json';
 import { createSampleInspection, createSampleProfile } from '../../dev/sample/sampleInspection';
+import { buildInspection, texasPack } from '../support/builders';
 
-export const PACK = codePackSchema.parse(texasPack);
 export const LID_ITEM_ID = getItemId('test', 'tank.lids');
 export const LID_ITEM_LABEL = 'Lids secure and childproof';
 
-type Answer = Partial<Pick<ChecklistItem, 'status' | 'note' | 'value'>>;
-
 export function createInput(inspection: Inspection, profile: Partial<Profile> = {}): ReportInput {
-  return { inspection, profile: { ...createSampleProfile(), ...profile }, pack: PACK };
+  return { inspection, profile: { ...createSampleProfile(), ...profile }, pack: texasPack };
 }
 
 /** A wide image that names `path`, so that a test can tell which file was printed. */
@@ -31,23 +27,23 @@ export function createImages({ inspection, profile }: ReportInput): ReportImages
 }
 
 export function createUnansweredInspection(): Inspection {
-  const details = {
+  return buildInspection({
+    id: 'test',
+    pack: texasPack,
     clientName: 'Ada Byrne',
     clientEmail: '',
     address: '12/B Peña Rd #3, Austin, TX',
-    date: '2027-01-08',
     systemType: 'aerobic',
-  } as const;
-  return createInspection('test', details, PACK);
+  });
 }
 
-export function answerAllItems(answer: Answer): Inspection {
+export function answerAllItems(answer: Partial<ItemAnswer>): Inspection {
   const inspection = createUnansweredInspection();
   return inspection.items.reduce((edited, item) => editItem(edited, item.id, answer), inspection);
 }
 
 /** Every item passes, except that the lid item takes `answer`. */
-export function answerLidItem(answer: Answer = {}): Inspection {
+export function answerLidItem(answer: Partial<ItemAnswer> = {}): Inspection {
   return editItem(answerAllItems({ status: 'pass' }), LID_ITEM_ID, answer);
 }
 
@@ -71,7 +67,7 @@ export function addSiteItem(inspection: Inspection, label: string): Inspection {
 
 export function createFullInspection(photoCount = 6): Inspection {
   const photoSizes = Array.from({ length: photoCount }, () => ({ width: 1600, height: 1200 }));
-  return createSampleInspection({ id: 'test', pack: PACK, photoSizes });
+  return createSampleInspection({ id: 'test', pack: texasPack, photoSizes });
 }
 
 /** Numbered words, so that a test can tell when one is lost or printed out of order. */
