@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createTestServices } from '../support/createTestServices';
-import { launchApp, pressButton, pressTab, renderApp, typeText } from '../support/renderApp';
+import { pressButton, pressTab, relaunchApp, renderApp, typeText } from '../support/renderApp';
 
 async function fillRequiredFields() {
   await typeText('Your name', 'Sam Rivera');
@@ -30,8 +30,7 @@ test('the profile is there on the next launch', async () => {
   const { services } = await renderApp({ profile: null });
   await fillRequiredFields();
   await pressButton('Get started');
-  screen.unmount();
-  await launchApp(services);
+  await relaunchApp(services);
   expect(screen.getByText('Hill Country Septic')).toBeOnTheScreen();
 });
 

@@ -2,23 +2,20 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { buildInspection } from '../support/builders';
-import { fillNewInspection, renderLockedApp, setStoreState } from '../support/purchases';
+import { renderLockedApp, setStoreState } from '../support/purchases';
 import {
+  fillNewInspection,
   flushPromises,
   launchApp,
   openInspection,
   pressButton,
+  relaunchApp,
   renderApp,
 } from '../support/renderApp';
 
 const countStoredInspections = ({ keyValueStore }) =>
   [...keyValueStore.values.keys()].filter((key) => key.includes('/inspection/')).length;
 const queryPaywall = () => screen.queryByRole('heading', { name: /Pay once/ });
-
-async function relaunchApp(services) {
-  screen.unmount();
-  await launchApp(services);
-}
 
 test('acceptance check 1: after three inspections, New opens the Paywall and creates nothing', async () => {
   const { services } = await renderApp();

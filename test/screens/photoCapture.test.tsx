@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { BAFFLE_LABEL } from '../support/builders';
-import { launchApp, pressButton, renderInspection } from '../support/renderApp';
+import { launchApp, pressButton, relaunchApp, renderInspection } from '../support/renderApp';
 
 const CAMERA_BUTTON = `Take photo: ${BAFFLE_LABEL}`;
 
@@ -65,7 +65,6 @@ test('an import interrupted by termination resumes at the next launch', async ()
   const { services } = await renderInspection();
   services.images.resizeImage.mockImplementationOnce(createPendingPromise);
   await pressButton(CAMERA_BUTTON);
-  screen.unmount();
-  await launchApp(services);
+  await relaunchApp(services);
   expect(queryThumbnails()).toHaveLength(1);
 });

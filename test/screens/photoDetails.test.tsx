@@ -18,7 +18,7 @@ import {
 const ARROW = { kind: 'arrow', start: [0.1, 0.1], end: [0.4, 0.5] };
 const THUMBNAIL_NAME = /^Photo 1: /;
 
-/** Attaches the photos to the first item, whose row the list renders without scrolling. */
+/** Attaches the photos to the first item. */
 async function renderPhotos({ photoCount = 1, annotations = [] } = {}) {
   let inspection = buildInspection();
   const [{ templateKey }] = listApplicableItems(inspection);
@@ -153,13 +153,10 @@ describe('markup', () => {
 });
 
 describe('a photo whose file has not arrived', () => {
-  afterEach(() => jest.useRealTimers());
-
   async function renderMissingPhoto() {
     const { services, inspection } = await renderPhotos();
     const [{ filePath }] = inspection.photos;
     await services.files.deleteFile(filePath);
-    jest.useFakeTimers();
     fireEvent(screen.UNSAFE_getByType(Image), 'error');
     return { deliverFile: () => services.files.writeText(filePath, 'photo') };
   }

@@ -42,8 +42,6 @@ async function saveCoordinates(latitude: string, longitude: string) {
   await pressButton('Save coordinates');
 }
 
-afterEach(() => jest.useRealTimers());
-
 describe('GPS capture', () => {
   test('shows progress while it waits for a fix', async () => {
     const { location } = await renderSite();
@@ -106,7 +104,6 @@ describe('GPS capture', () => {
   test('the timeout says "Could not get location", and Retry recovers', async () => {
     const { location } = await renderSite();
     deferFix(location);
-    jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] });
     await pressButton('Capture GPS');
 
     await act(() => jest.advanceTimersByTimeAsync(CAPTURE_TIMEOUT_MS));

@@ -6,14 +6,15 @@ import { AppState } from 'react-native';
 import { attachPhoto, BAFFLE_LABEL, buildInspection, seedRecords } from '../support/builders';
 import { createTestServices } from '../support/createTestServices';
 import {
+  fillNewInspection,
   flushPromises,
   launchApp,
   openInspection,
   pressButton,
   pressControl,
   pressTab,
+  relaunchApp,
   renderApp,
-  typeText,
 } from '../support/renderApp';
 import { createCloudAccount } from '../support/simulatedCloud';
 
@@ -74,9 +75,7 @@ test('an inspection started in one app instance is finished in another', async (
   const { services: phone } = await renderApp({ services: createServices(account) });
   await turnSyncOn();
   await returnToList();
-  await pressButton('New inspection');
-  await typeText('Property address', ADDRESS);
-  await typeText('Client name', 'Sample Client');
+  await fillNewInspection(ADDRESS);
   await pressButton('Create');
   await pressControl('radio', `Fail: ${BAFFLE_LABEL}`);
   await pressButton(`Take photo: ${BAFFLE_LABEL}`);
@@ -99,9 +98,7 @@ test('an inspection started in one app instance is finished in another', async (
   expect(html).toContain(await phone.files.readBase64(photoPath));
   await pressButton(/^(Back|Close)$/);
   await pressButton('Back');
-  screen.unmount();
-
-  await launchApp(phone);
+  await relaunchApp(phone);
   expect(await screen.findByRole('button', { name: /Completed, Fail$/ })).toBeOnTheScreen();
 });
 

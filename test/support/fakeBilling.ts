@@ -8,11 +8,10 @@ import {
 } from '../../dev/billing/createFakeStoreModule';
 
 /** The app's real billing decisions over the fake store. `storeState` selects its outcomes. */
-export function createFakeBilling(initialState: Partial<FakeStoreState> = {}) {
+export function createFakeBilling() {
   const storeState = createStore<FakeStoreState>(() => ({
     store: 'works',
     storePurchase: 'none',
-    ...initialState,
   }));
   return { ...createStoreBilling(createFakeStoreModule(storeState)), storeState };
 }

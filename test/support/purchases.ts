@@ -3,7 +3,7 @@ import { act } from '@testing-library/react-native';
 import { loadAppStores } from '@/stores/loadAppStores';
 
 import { createTestServices } from './createTestServices';
-import { flushPromises, pressButton, renderApp, typeText } from './renderApp';
+import { flushPromises, renderApp } from './renderApp';
 
 /** Launches the locked app with `freeUseCount` free inspections already used. */
 export async function renderLockedApp({
@@ -20,12 +20,6 @@ export async function renderLockedApp({
 export async function setStoreState(services, state) {
   act(() => services.billing.storeState.setState(state));
   await flushPromises();
-}
-
-export async function fillNewInspection(address = '12 Oak St') {
-  await pressButton('New inspection');
-  await typeText('Property address', address);
-  await typeText('Client name', 'Pat Buyer');
 }
 
 /** Makes the billing operation wait until the returned function is called. */

@@ -24,6 +24,11 @@ export async function launchApp(services) {
   await flushPromises();
 }
 
+export async function relaunchApp(services) {
+  screen.unmount();
+  await launchApp(services);
+}
+
 /** Stores the records, then launches. `profile: null` gives the first run. */
 export async function renderApp({ services = createTestServices(), ...records } = {}) {
   await seedRecords(services, records);
@@ -67,6 +72,12 @@ export async function selectOption(label, optionLabel) {
   const option = picker.props.children.find((child) => child.props.label === optionLabel);
   fireEvent(picker, 'valueChange', option.props.value);
   await flushPromises();
+}
+
+export async function fillNewInspection(address = '12 Oak St') {
+  await pressButton('New inspection');
+  await typeText('Property address', address);
+  await typeText('Client name', 'Sample Client');
 }
 
 export async function changeSystemType(label) {
