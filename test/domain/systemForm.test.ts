@@ -5,8 +5,10 @@ import { buildInspection } from '../support/builders';
 const BLANK_INPUT = convertToSystemFormValues(buildInspection().system);
 const parseForm = (input) => createSystemFormSchema(2027).safeParse({ ...BLANK_INPUT, ...input });
 
-test('a blank form is valid', () => {
-  expect(buildInspection().system).toMatchObject(parseForm({}).data);
+test('a blank form gives the values of a new inspection', () => {
+  const { updatedAt, deletedAt, ...values } = buildInspection().system;
+
+  expect(parseForm({}).data).toEqual(values);
 });
 
 test('accepts a decimal comma and a thousands separator', () => {

@@ -113,11 +113,19 @@ describe('changing the system type', () => {
     expect(screen.getByRole('button', { name: `Photo 1: ${TOE_LABEL}` })).toBeOnTheScreen();
   });
 
-  test('a not applicable item neither fails the inspection nor goes unmentioned', async () => {
+  test('a not applicable item does not fail the inspection', async () => {
     await renderInspection({ inspection: answerItem(buildMound(), { status: 'fail' }, TOE_KEY) });
     await changeSystemType('Gravity');
-    await pressTab('Report');
+
     expect(screen.getByLabelText('Overall result: Incomplete')).toBeOnTheScreen();
+  });
+
+  test('the Report tab mentions a not applicable item', async () => {
+    await renderInspection({ inspection: answerItem(buildMound(), { status: 'fail' }, TOE_KEY) });
+    await changeSystemType('Gravity');
+
+    await pressTab('Report');
+
     expect(screen.getByText('1 item not applicable to this system')).toBeOnTheScreen();
   });
 

@@ -12,6 +12,7 @@ import {
   typeText,
 } from '../support/renderApp';
 
+const TOPICS = ['Setbacks', 'Tank sizing', 'Pumping'];
 const FLOW_LABEL = 'Daily flow in gallons';
 
 async function renderReference(topic: string) {
@@ -25,15 +26,17 @@ async function chooseTexas() {
   await pressButton('Texas 2027.1');
 }
 
-test.each(['Setbacks', 'Tank sizing', 'Pumping'])(
-  '%s says that it is unchecked, and shows the disclaimer',
-  async (topic) => {
-    await renderReference(topic);
+test.each(TOPICS)('%s says that it is unchecked', async (topic) => {
+  await renderReference(topic);
 
-    expect(screen.getByText('Not yet checked against the published rule')).toBeOnTheScreen();
-    expect(screen.getByText(DISCLAIMER)).toBeOnTheScreen();
-  },
-);
+  expect(screen.getByText('Not yet checked against the published rule')).toBeOnTheScreen();
+});
+
+test.each(TOPICS)('%s shows the disclaimer', async (topic) => {
+  await renderReference(topic);
+
+  expect(screen.getByText(DISCLAIMER)).toBeOnTheScreen();
+});
 
 test('follows a change of the default pack', async () => {
   await renderReference('Setbacks');

@@ -74,10 +74,17 @@ describe('printed content', () => {
     expect(getPrintedText(services)).toContain('Texas 2027.10');
   });
 
-  test('the preview shows the HTML that was printed, with the file’s size', async () => {
+  test('the preview shows the HTML that was printed', async () => {
     const { services } = await renderReportTab();
     await pressButton('Generate PDF');
     expect(screen.getByTestId('html-preview')).toHaveProp('html', getPrintedHtml(services));
+  });
+
+  test('the preview gives the page count and the file size', async () => {
+    await renderReportTab();
+
+    await pressButton('Generate PDF');
+
     expect(screen.getByText(/^\d pages · \d+ KB$/)).toBeOnTheScreen();
   });
 });
