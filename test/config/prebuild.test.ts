@@ -80,7 +80,7 @@ beforeAll(() => {
 afterAll(() => rmSync(projectDirectory, { recursive: true }));
 
 describe('the Android project', () => {
-  it('requests only the permissions that the app uses', async () => {
+  test('requests only the permissions that the app uses', async () => {
     expect(await listMergedPermissions()).toEqual([
       'android.permission.ACCESS_COARSE_LOCATION',
       'android.permission.ACCESS_FINE_LOCATION',
@@ -93,7 +93,7 @@ describe('the Android project', () => {
     ]);
   });
 
-  it('limits the storage permission to Android 9 and earlier', async () => {
+  test('limits the storage permission to Android 9 and earlier', async () => {
     const entries = (await readManifest()).manifest['uses-permission'].filter(
       ({ $ }) => $['android:name'] === 'android.permission.WRITE_EXTERNAL_STORAGE',
     );
@@ -101,17 +101,17 @@ describe('the Android project', () => {
     expect(entries.map(({ $ }) => $['android:maxSdkVersion'])).toEqual(['28']);
   });
 
-  it('installs on a tablet without a rear camera', async () => {
+  test('installs on a tablet without a rear camera', async () => {
     expect((await readManifest()).manifest['uses-feature']).toContainEqual({
       $: { 'android:name': 'android.hardware.camera', 'android:required': 'false' },
     });
   });
 
-  it('turns the cloud backup off', async () => {
+  test('turns the cloud backup off', async () => {
     expect((await readApplication()).$['android:allowBackup']).toBe('false');
   });
 
-  it('transfers records and photos together to a new phone', async () => {
+  test('transfers records and photos together to a new phone', async () => {
     const resourceName = (await readApplication()).$['android:dataExtractionRules'].slice(1);
     const rules = await XML.parseXMLAsync(readText(`android/app/src/main/res/${resourceName}.xml`));
 
@@ -119,29 +119,29 @@ describe('the Android project', () => {
     expect(transfer.include.map(({ $ }) => $.domain)).toEqual(['database', 'file']);
   });
 
-  it('raises the size limit of the AsyncStorage database', () => {
+  test('raises the size limit of the AsyncStorage database', () => {
     expect(readText('android/gradle.properties')).toMatch(/^AsyncStorage_db_size_in_MB=1024$/m);
   });
 
-  it('carries the Play license key from the environment', async () => {
+  test('carries the Play license key from the environment', async () => {
     expect((await readApplication())['meta-data']).toContainEqual({
       $: { 'android:name': 'com.tankside.storebilling.LICENSE_KEY', 'android:value': LICENSE_KEY },
     });
   });
 
-  it('has an adaptive icon with a monochrome layer', () => {
+  test('has an adaptive icon with a monochrome layer', () => {
     expect(readText('android/app/src/main/res/mipmap-anydpi-v26/ic_launcher.xml')).toContain(
       '<monochrome',
     );
   });
 
-  it('links the billing module', () => {
+  test('links the billing module', () => {
     expect(JSON.stringify(runAutolinking('resolve', 'android'))).toContain(
       'com.tankside.storebilling.StoreBillingModule',
     );
   });
 
-  it('links Google sign-in', () => {
+  test('links Google sign-in', () => {
     const { dependencies } = runAutolinking('react-native-config', 'android');
 
     expect(Object.keys(dependencies)).toContain(GOOGLE_SIGN_IN);
@@ -152,7 +152,7 @@ describe('the iOS project', () => {
   const listPurposeEntries = () =>
     Object.entries(readPlist('Info.plist')).filter(([key]) => key.endsWith('UsageDescription'));
 
-  it('has only the purpose strings that the app or App Store Connect needs', () => {
+  test('has only the purpose strings that the app or App Store Connect needs', () => {
     expect(
       listPurposeEntries()
         .map(([key]) => key)
@@ -165,41 +165,41 @@ describe('the iOS project', () => {
     ]);
   });
 
-  it('has no library default among its purpose strings', () => {
+  test('has no library default among its purpose strings', () => {
     expect(listPurposeEntries().filter(([, text]) => !text.startsWith('Tankside '))).toEqual([]);
   });
 
-  it('includes the records in the device backup', () => {
+  test('includes the records in the device backup', () => {
     expect(readPlist('Info.plist').RCTAsyncStorageExcludeFromBackup).toBe(false);
   });
 
-  it('follows the system appearance', () => {
+  test('follows the system appearance', () => {
     expect(readPlist('Info.plist').UIUserInterfaceStyle).toBe('Automatic');
   });
 
-  it('supports every orientation on an iPad', () => {
+  test('supports every orientation on an iPad', () => {
     expect(readPlist('Info.plist')['UISupportedInterfaceOrientations~ipad']).toHaveLength(4);
   });
 
-  it('is entitled to its iCloud container', () => {
+  test('is entitled to its iCloud container', () => {
     expect(readPlist('Tankside.entitlements')).toMatchObject({
       'com.apple.developer.icloud-services': ['CloudDocuments'],
       'com.apple.developer.ubiquity-container-identifiers': ['iCloud.com.tankside.app'],
     });
   });
 
-  it('declares no tracking and no collected data in its privacy manifest', () => {
+  test('declares no tracking and no collected data in its privacy manifest', () => {
     expect(readPlist('PrivacyInfo.xcprivacy')).toMatchObject({
       NSPrivacyTracking: false,
       NSPrivacyCollectedDataTypes: [],
     });
   });
 
-  it('links the billing module', () => {
+  test('links the billing module', () => {
     expect(JSON.stringify(runAutolinking('resolve', 'apple'))).toContain('"StoreBillingModule"');
   });
 
-  it('does not link Google sign-in', () => {
+  test('does not link Google sign-in', () => {
     const linked = [
       runAutolinking('resolve', 'apple'),
       runAutolinking('react-native-config', 'ios'),

@@ -36,15 +36,15 @@ function findInvalidFields(pack: unknown): string[] {
 }
 
 describe('codePackSchema', () => {
-  it('returns a valid pack unchanged', () => {
+  test('returns a valid pack unchanged', () => {
     expect(codePackSchema.parse(basePack)).toEqual(basePack);
   });
 
-  it.each(validCases)('accepts $name', (packCase) => {
+  test.each(validCases)('accepts $name', (packCase) => {
     expect(findInvalidFields(buildPack(packCase))).toEqual([]);
   });
 
-  it.each(invalidCases)('rejects $name', (packCase) => {
+  test.each(invalidCases)('rejects $name', (packCase) => {
     expect(findInvalidFields(buildPack(packCase))).toEqual([packCase.field ?? packCase.path]);
   });
 });

@@ -48,7 +48,7 @@ async function setUpReport(inspection: Inspection = answerLidItem()) {
 }
 
 describe('generateReport', () => {
-  it("stores the PDF under the inspection's report directory, named for address and date", async () => {
+  test("stores the PDF under the inspection's report directory, named for address and date", async () => {
     const { generate } = await setUpReport();
 
     expect((await generate()).pdfPath).toMatch(
@@ -56,7 +56,7 @@ describe('generateReport', () => {
     );
   });
 
-  it('describes what it printed', async () => {
+  test('describes what it printed', async () => {
     const inspection = answerLidItem();
     const { generate, printToPdf } = await setUpReport(inspection);
 
@@ -68,14 +68,14 @@ describe('generateReport', () => {
     });
   });
 
-  it('reports progress that rises to 1', async () => {
+  test('reports progress that rises to 1', async () => {
     const { generate, fractions } = await setUpReport(addLidPhotos(answerLidItem(), 4));
     await generate();
 
     expect(fractions.map((fraction) => Math.round(fraction * 10))).toEqual([2, 4, 6, 8, 8, 10]);
   });
 
-  it('deletes the previous PDF', async () => {
+  test('deletes the previous PDF', async () => {
     const { generate, listPdfs } = await setUpReport();
     await generate();
     const report = await generate(editRecord(answerLidItem(), 'details', { address: '5 Elm St' }));
@@ -83,7 +83,7 @@ describe('generateReport', () => {
     expect(await listPdfs()).toEqual([report.pdfPath]);
   });
 
-  it('keeps the new PDF when it deletes a file directly in the report directory', async () => {
+  test('keeps the new PDF when it deletes a file directly in the report directory', async () => {
     const { generate, files, listPdfs } = await setUpReport();
     await files.writeText('reports/test/stray.pdf', PDF_TEXT);
     const report = await generate();
@@ -91,7 +91,7 @@ describe('generateReport', () => {
     expect(await listPdfs()).toEqual([report.pdfPath]);
   });
 
-  it('keeps the previous PDF when printing fails', async () => {
+  test('keeps the previous PDF when printing fails', async () => {
     const { generate, printToPdf, listPdfs } = await setUpReport();
     const previousReport = await generate();
     printToPdf.mockRejectedValue(new Error('Print failed'));
@@ -100,7 +100,7 @@ describe('generateReport', () => {
     expect(await listPdfs()).toEqual([previousReport.pdfPath]);
   });
 
-  it('rejects an empty PDF', async () => {
+  test('rejects an empty PDF', async () => {
     const { generate, files, printToPdf } = await setUpReport();
     await files.writeText('cache/empty.pdf', '');
     printToPdf.mockResolvedValue(files.getUri('cache/empty.pdf'));
@@ -108,7 +108,7 @@ describe('generateReport', () => {
     await expect(generate()).rejects.toThrow('empty file');
   });
 
-  it('does not print after an abort during encoding', async () => {
+  test('does not print after an abort during encoding', async () => {
     const { generate, encodeImage, printToPdf, controller } = await setUpReport(
       addLidPhotos(answerLidItem(), 20),
     );
@@ -122,14 +122,14 @@ describe('generateReport', () => {
     expect(printToPdf).not.toHaveBeenCalled();
   });
 
-  it('rejects on abort without waiting for the printer', async () => {
+  test('rejects on abort without waiting for the printer', async () => {
     const { generate, printToPdf, controller } = await setUpReport();
     printToPdf.mockImplementation(() => new Promise(() => controller.abort()));
 
     await expect(generate()).rejects.toMatchObject({ name: 'AbortError' });
   });
 
-  it('prints a placeholder for a photo whose file is missing', async () => {
+  test('prints a placeholder for a photo whose file is missing', async () => {
     const { generate } = await setUpReport();
 
     expect((await generate(addLidPhoto(answerLidItem()))).html).toContain('Photo not available');
@@ -137,7 +137,7 @@ describe('generateReport', () => {
 });
 
 describe('print copies', () => {
-  it('encodes at most four images at a time', async () => {
+  test('encodes at most four images at a time', async () => {
     const { generate, encodeImage } = await setUpReport(addLidPhotos(answerLidItem(), 20));
     let activeCount = 0;
     let peakCount = 0;
@@ -153,7 +153,7 @@ describe('print copies', () => {
     expect(peakCount).toBe(4);
   });
 
-  it.each([
+  test.each([
     [2, 1000],
     [60, 716],
     [300, 320],
@@ -166,7 +166,7 @@ describe('print copies', () => {
     );
   });
 
-  it('stays within the size limit when photos compress badly', async () => {
+  test('stays within the size limit when photos compress badly', async () => {
     const { generate, encodeImage } = await setUpReport(addLidPhotos(answerLidItem(), 60));
     encodeImage.mockImplementation(async (_uri, { maxEdge }) => 'A'.repeat(maxEdge ** 2));
 
@@ -175,7 +175,7 @@ describe('print copies', () => {
 });
 
 describe('listMissingImagePaths', () => {
-  it('lists the photos, signatures and logo that have no file', async () => {
+  test('lists the photos, signatures and logo that have no file', async () => {
     const { files } = await setUpReport();
     const { inspection, profile } = createInput(createFullInspection(2));
     await files.writeText('inspections/test/photo-1.jpg', 'image');
@@ -188,7 +188,7 @@ describe('listMissingImagePaths', () => {
     ]);
   });
 
-  it('ignores a photo that is left out of the report', async () => {
+  test('ignores a photo that is left out of the report', async () => {
     const { files } = await setUpReport();
     const inspection = addLidPhoto(answerLidItem(), { isInReport: false });
     const { profile } = createInput(inspection, { logoPath: null });

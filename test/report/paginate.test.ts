@@ -19,19 +19,19 @@ function measurePage(page: Page): number {
   return page.reduce((sum, block) => sum + block.height + (block.spaceBefore ?? 0), 0);
 }
 
-it('fills a page exactly before it starts the next', () => {
+test('fills a page exactly before it starts the next', () => {
   const blocks = [createBlock('a', 60), createBlock('b', 40), createBlock('c', 1)];
 
   expect(listPageNames(blocks)).toEqual(['a b', 'c']);
 });
 
-it('drops the space before a block that opens a page', () => {
+test('drops the space before a block that opens a page', () => {
   const blocks = [createBlock('a', 60), createBlock('b', 40, { spaceBefore: 1 })];
 
   expect(paginateBlocks(blocks, PAGE_HEIGHT).map(measurePage)).toEqual([60, 40]);
 });
 
-it('moves a heading to the page of the block that it heads', () => {
+test('moves a heading to the page of the block that it heads', () => {
   const heading = createBlock('heading', 10, { keepsWithNext: true });
 
   expect(listPageNames([createBlock('a', 80), heading, createBlock('b', 20)])).toEqual([
@@ -40,13 +40,13 @@ it('moves a heading to the page of the block that it heads', () => {
   ]);
 });
 
-it('separates kept blocks that no page can hold together', () => {
+test('separates kept blocks that no page can hold together', () => {
   const blocks = [createBlock('a', 70, { keepsWithNext: true }), createBlock('b', 70)];
 
   expect(listPageNames(blocks)).toEqual(['a', 'b']);
 });
 
-it('prints a continuation only above a block that opens a page', () => {
+test('prints a continuation only above a block that opens a page', () => {
   const continuation = createBlock('continued', 10);
   const blocks = [
     createBlock('a', 40),
@@ -57,7 +57,7 @@ it('prints a continuation only above a block that opens a page', () => {
   expect(listPageNames(blocks)).toEqual(['a b', 'continued c']);
 });
 
-it('starts page 2 for a block that avoids the first page', () => {
+test('starts page 2 for a block that avoids the first page', () => {
   const options = { avoidsFirstPage: true };
   const blocks = [
     createBlock('a', 10),
@@ -68,13 +68,13 @@ it('starts page 2 for a block that avoids the first page', () => {
   expect(listPageNames(blocks)).toEqual(['a', 'b c']);
 });
 
-it('indexes items by page number', () => {
+test('indexes items by page number', () => {
   const blocks = [createBlock('a', 90), createBlock('b', 90, { itemId: 'lid' })];
 
   expect(indexItemPages(paginateBlocks(blocks, PAGE_HEIGHT))).toEqual(new Map([['lid', 2]]));
 });
 
-it('never overfills a page', () => {
+test('never overfills a page', () => {
   const anyBlock = fc.record({
     height: fc.integer({ min: 1, max: 90 }),
     spaceBefore: fc.nat(20),

@@ -51,7 +51,7 @@ function renderLidBlock(inspection: Inspection): string | undefined {
 }
 
 describe('page 1', () => {
-  it.each([
+  test.each([
     '418 Cedar Hollow Rd Dripping Springs, TX 78620',
     'Overall result Fail',
     'Client Marisol Peña',
@@ -66,14 +66,14 @@ describe('page 1', () => {
     expect(printPages(createFullInspection())[0]).toContain(expectedText);
   });
 
-  it('lists a failure before an earlier concern', () => {
+  test('lists a failure before an earlier concern', () => {
     const motorId = getItemId('test', 'pump.motor');
     const inspection = editItem(answerLidItem({ status: 'concern' }), motorId, { status: 'fail' });
 
     expect(printPages(inspection)[0]).toMatch(/Fail Pump runs .* Concern Lids secure/);
   });
 
-  it('prints an override with its reason and what the items gave', () => {
+  test('prints an override with its reason and what the items gave', () => {
     const inspection = editRecord(answerLidItem({ status: 'fail' }), 'verdict', {
       override: { result: 'pass', reason: 'Lid replaced on site.' },
     });
@@ -83,11 +83,11 @@ describe('page 1', () => {
     );
   });
 
-  it('counts unanswered items as not inspected', () => {
+  test('counts unanswered items as not inspected', () => {
     expect(printPages(answerLidItem({ status: 'unanswered' }))[0]).toContain('1 Not inspected');
   });
 
-  it('names the right page for every finding when the summary takes several pages', () => {
+  test('names the right page for every finding when the summary takes several pages', () => {
     const inspection = answerAllItems({ status: 'fail' });
     const pages = printPages(inspection);
 
@@ -100,25 +100,25 @@ describe('page 1', () => {
 });
 
 describe('checklist', () => {
-  it('prints an unanswered item as not inspected', () => {
+  test('prints an unanswered item as not inspected', () => {
     expect(printText(createUnansweredInspection())).toContain(`Not inspected ${LID_ITEM_LABEL}`);
   });
 
-  it('prints a value with its unit', () => {
+  test('prints a value with its unit', () => {
     expect(printText(createFullInspection())).toContain('Measured: 0.4 mg/L');
   });
 
-  it('prints a custom item at the end of its section', () => {
+  test('prints a custom item at the end of its section', () => {
     expect(printText(createFullInspection())).toContain('drains away from the system Septic tank');
   });
 
-  it('leaves out the items of another system type', () => {
+  test('leaves out the items of another system type', () => {
     expect(printText(applyTemplate(answerLidItem(), texasPack, 'gravity'))).not.toContain(
       'Aerator',
     );
   });
 
-  it('repeats the item above a note that continues on the next page', () => {
+  test('repeats the item above a note that continues on the next page', () => {
     const text = printText(answerLidItem({ note: createNumberedText(5000) }));
 
     expect(text).toContain(`Septic tank (continued) Pass ${LID_ITEM_LABEL} (continued)`);
@@ -126,30 +126,30 @@ describe('checklist', () => {
 });
 
 describe('photos', () => {
-  it('prints two photos in the row of their item', () => {
+  test('prints two photos in the row of their item', () => {
     const block = renderLidBlock(addLidPhotos(answerLidItem(), 2));
 
     expect(block).toContain(createDataUri('inspections/test/photo-1.jpg'));
     expect(block).toContain(createDataUri('inspections/test/photo-2.jpg'));
   });
 
-  it('prints each of 20 photos once', () => {
+  test('prints each of 20 photos once', () => {
     const html = renderHtml(createInput(addLidPhotos(answerLidItem(), 20)));
 
     expect(html.match(/<figure class="photo"/g)).toHaveLength(20);
   });
 
-  it('keeps the proportions of a tall photo', () => {
+  test('keeps the proportions of a tall photo', () => {
     const inspection = addLidPhoto(answerLidItem(), { width: 400, height: 1600 });
 
     expect(renderLidBlock(inspection)).toContain('width:65px;height:259px');
   });
 
-  it('prints the caption', () => {
+  test('prints the caption', () => {
     expect(printText(addLidPhoto(answerLidItem(), { caption: 'East lid' }))).toContain('East lid');
   });
 
-  it('lays markup over the photo as vectors', () => {
+  test('lays markup over the photo as vectors', () => {
     const inspection = addLidPhoto(answerLidItem(), {
       annotations: [{ kind: 'circle', start: [0.2, 0.2], end: [0.6, 0.6] }],
     });
@@ -157,13 +157,13 @@ describe('photos', () => {
     expect(renderLidBlock(inspection)).toMatch(/<img [^>]+><svg .*<ellipse/);
   });
 
-  it('leaves out a photo that is not in the report', () => {
+  test('leaves out a photo that is not in the report', () => {
     expect(renderLidBlock(addLidPhoto(answerLidItem(), { isInReport: false }))).not.toContain(
       '<img',
     );
   });
 
-  it.each(['Photo', 'Signature', 'Logo'])('prints a placeholder for a missing %s', (subject) => {
+  test.each(['Photo', 'Signature', 'Logo'])('prints a placeholder for a missing %s', (subject) => {
     const { html } = renderReport(createInput(createFullInspection()), new Map());
 
     expect(html).toContain(`${subject} not available`);
@@ -171,7 +171,7 @@ describe('photos', () => {
 });
 
 describe('optional sections', () => {
-  it.each([
+  test.each([
     'Average 7.0 minutes per inch Slowest 10.4 minutes per inch',
     'C 30 2 7/8 10.4',
     'Site notes The tank is 18 ft south',
@@ -182,11 +182,11 @@ describe('optional sections', () => {
     expect(printText(createFullInspection())).toContain(expectedText);
   });
 
-  it('prints none of them for an inspection without their data', () => {
+  test('prints none of them for an inspection without their data', () => {
     expect(printText(answerLidItem())).not.toMatch(/Percolation|Site notes|Site sketch|System det/);
   });
 
-  it('leaves out perc readings that are not in the report', () => {
+  test('leaves out perc readings that are not in the report', () => {
     const inspection = editRecord(createFullInspection(), 'perc', { isInReport: false });
 
     expect(printText(inspection)).not.toContain('Percolation');
@@ -196,17 +196,17 @@ describe('optional sections', () => {
 describe('last page', () => {
   const clientSignature = createDataUri('inspections/test/client-signature.png');
 
-  it('prints a signature given for the current findings', () => {
+  test('prints a signature given for the current findings', () => {
     expect(renderHtml(createInput(createFullInspection()))).toContain(clientSignature);
   });
 
-  it("leaves out a client's signature given before the findings changed", () => {
+  test("leaves out a client's signature given before the findings changed", () => {
     const inspection = editItem(createFullInspection(), LID_ITEM_ID, { status: 'fail' });
 
     expect(renderHtml(createInput(inspection))).not.toContain(clientSignature);
   });
 
-  it('ends with the pack, its notice and the disclaimer', () => {
+  test('ends with the pack, its notice and the disclaimer', () => {
     const input = {
       ...createInput(answerLidItem()),
       pack: { ...texasPack, notice: 'Draft values.' },
@@ -217,7 +217,7 @@ describe('last page', () => {
     );
   });
 
-  it('prints the recorded pack version when the pack is not on the device', () => {
+  test('prints the recorded pack version when the pack is not on the device', () => {
     const inspection = editRecord(answerLidItem(), 'details', { codePackVersion: '2031.4' });
 
     expect(renderHtml({ ...createInput(inspection), pack: undefined })).toContain('version 2031.4');
@@ -225,19 +225,19 @@ describe('last page', () => {
 });
 
 describe('document', () => {
-  it("never turns users' text into an element or an attribute", () => {
+  test("never turns users' text into an element or an attribute", () => {
     const html = renderHtml(fillEveryField('"><script onload="run()">'));
 
     expect(html).not.toMatch(/<script|onload="/);
   });
 
-  it('holds the logo once, whatever the page count', () => {
+  test('holds the logo once, whatever the page count', () => {
     const html = renderHtml(createInput(createFullInspection()));
 
     expect(html.split(createDataUri('profile/sample-logo.png'))).toHaveLength(2);
   });
 
-  it.each(Object.entries(HARD_CASES))('overfills no page with %s', (_name, createCaseInput) => {
+  test.each(Object.entries(HARD_CASES))('overfills no page with %s', (_name, createCaseInput) => {
     const input = createCaseInput();
     const pageHeights = layoutReport(input, createImages(input)).map((page) =>
       page.reduce((sum, block) => sum + block.height + (block.spaceBefore ?? 0), 0),

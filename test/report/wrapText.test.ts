@@ -12,54 +12,57 @@ const anyText = fc.oneof(
 );
 
 describe('measureText', () => {
-  it('measures a wide letter wider than a narrow one', () => {
+  test('measures a wide letter wider than a narrow one', () => {
     expect(measureText('W', METRICS)).toBeGreaterThan(3 * measureText('i', METRICS));
   });
 
-  it.each(['池', 'س', '🚽'])('allows at least an em for %s, which the font lacks', (character) => {
-    expect(measureText(character, METRICS)).toBeGreaterThanOrEqual(METRICS.fontSize);
-  });
+  test.each(['池', 'س', '🚽'])(
+    'allows at least an em for %s, which the font lacks',
+    (character) => {
+      expect(measureText(character, METRICS)).toBeGreaterThanOrEqual(METRICS.fontSize);
+    },
+  );
 
-  it('gives a combining accent no width', () => {
+  test('gives a combining accent no width', () => {
     expect(measureText('x\u0301', METRICS)).toBe(measureText('x', METRICS));
   });
 });
 
 describe('wrapText', () => {
-  it('breaks between words', () => {
+  test('breaks between words', () => {
     expect(wrapText('The outlet baffle has broken off.', METRICS, WIDTH)).toEqual([
       'The outlet baffle has',
       'broken off.',
     ]);
   });
 
-  it('breaks inside a word that is wider than a line', () => {
+  test('breaks inside a word that is wider than a line', () => {
     expect(wrapText('W'.repeat(20), METRICS, WIDTH)).toEqual(['W'.repeat(12), 'W'.repeat(8)]);
   });
 
-  it('keeps a joined emoji whole', () => {
+  test('keeps a joined emoji whole', () => {
     const lines = wrapText('👷🏽‍♀️'.repeat(10), METRICS, WIDTH);
 
     expect(lines.map((line) => line.replaceAll('👷🏽‍♀️', ''))).toEqual(lines.map(() => ''));
   });
 
-  it('keeps typed line breaks of any platform', () => {
+  test('keeps typed line breaks of any platform', () => {
     expect(wrapText('a\r\nb\rc\nd', METRICS, WIDTH)).toEqual(['a', 'b', 'c', 'd']);
   });
 
-  it('reduces a run of empty lines to one', () => {
+  test('reduces a run of empty lines to one', () => {
     expect(wrapText(`a${'\n '.repeat(500)}\nb`, METRICS, WIDTH)).toEqual(['a', '', 'b']);
   });
 
-  it('replaces tabs and control characters with spaces', () => {
+  test('replaces tabs and control characters with spaces', () => {
     expect(wrapText('a\tb\u0000c', METRICS, WIDTH)).toEqual(['a b c']);
   });
 
-  it('returns no line for blank text', () => {
+  test('returns no line for blank text', () => {
     expect(wrapText(' \n ', METRICS, WIDTH)).toEqual([]);
   });
 
-  it('never returns a line wider than the limit', () => {
+  test('never returns a line wider than the limit', () => {
     fc.assert(
       fc.property(anyText, (text) =>
         wrapText(text, METRICS, WIDTH).every((line) => measureText(line, METRICS) <= WIDTH + 1e-6),
@@ -68,7 +71,7 @@ describe('wrapText', () => {
     );
   });
 
-  it('loses nothing but white space', () => {
+  test('loses nothing but white space', () => {
     const removeSpaces = (text: string) => text.replace(/\s/g, '');
     fc.assert(
       fc.property(anyText, (text) => {
@@ -81,7 +84,7 @@ describe('wrapText', () => {
 });
 
 describe('appendEllipsis', () => {
-  it('shortens a full line to make room', () => {
+  test('shortens a full line to make room', () => {
     expect(appendEllipsis('W'.repeat(12), METRICS, WIDTH)).toBe(`${'W'.repeat(11)}…`);
   });
 });

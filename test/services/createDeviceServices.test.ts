@@ -9,6 +9,6 @@ jest.mock('@react-native-google-signin/google-signin', () => {
   throw new Error('RNGoogleSignin is not linked on iOS, so importing it at launch would crash');
 });
 
-it('creates the release services without loading Google sign-in', () => {
+test('creates the release services without loading Google sign-in', () => {
   expect(createDeviceServices).not.toThrow();
 });

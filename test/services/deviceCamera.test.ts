@@ -21,38 +21,38 @@ beforeEach(() => {
   picker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
 });
 
-it('returns the captured photo', async () => {
+test('returns the captured photo', async () => {
   picker.launchCameraAsync.mockResolvedValue(buildResult('file:///a.jpg'));
 
   expect(await deviceCamera.takePhoto()).toEqual({ status: 'captured', uri: 'file:///a.jpg' });
 });
 
-it('reports a closed camera as cancelled', async () => {
+test('reports a closed camera as cancelled', async () => {
   picker.launchCameraAsync.mockResolvedValue(CANCELLED);
 
   expect(await deviceCamera.takePhoto()).toEqual({ status: 'cancelled' });
 });
 
-it('does not open the camera without permission', async () => {
+test('does not open the camera without permission', async () => {
   picker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
 
   expect(await deviceCamera.takePhoto()).toEqual({ status: 'denied' });
   expect(picker.launchCameraAsync).not.toHaveBeenCalled();
 });
 
-it('reports the storage permission refused on Android 9 as denied', async () => {
+test('reports the storage permission refused on Android 9 as denied', async () => {
   picker.launchCameraAsync.mockRejectedValue({ code: 'ERR_USER_REJECTED_PERMISSIONS' });
 
   expect(await deviceCamera.takePhoto()).toEqual({ status: 'denied' });
 });
 
-it('rejects when the camera fails', async () => {
+test('rejects when the camera fails', async () => {
   picker.launchCameraAsync.mockRejectedValue(new Error('No camera'));
 
   await expect(deviceCamera.takePhoto()).rejects.toThrow('No camera');
 });
 
-it.each([
+test.each([
   [1, false],
   [20, true],
 ])('limits the library to %i photos', async (selectionLimit, allowsMultipleSelection) => {
@@ -64,13 +64,13 @@ it.each([
   );
 });
 
-it('returns no photos when the library is closed', async () => {
+test('returns no photos when the library is closed', async () => {
   picker.launchImageLibraryAsync.mockResolvedValue(CANCELLED);
 
   expect(await deviceCamera.pickPhotos(20)).toEqual([]);
 });
 
-it.each([
+test.each([
   ['a photo', buildResult('file:///a.jpg'), ['file:///a.jpg']],
   ['nothing', null, []],
   ['an error', { code: 'ERR_FAILED_TO_PICK_MEDIA', message: 'Failed' }, []],

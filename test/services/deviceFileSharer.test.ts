@@ -23,7 +23,7 @@ beforeEach(() => {
 
 afterEach(() => pickedDirectory.delete());
 
-it('shares a file that already has its name without copying it', async () => {
+test('shares a file that already has its name without copying it', async () => {
   await deviceFileSharer.shareFile(sharedFile);
 
   expect(shareAsync).toHaveBeenCalledWith(
@@ -32,19 +32,19 @@ it('shares a file that already has its name without copying it', async () => {
   );
 });
 
-it('shares a copy under the requested name', async () => {
+test('shares a copy under the requested name', async () => {
   await deviceFileSharer.shareFile({ ...sharedFile, fileName: 'Peña #4.pdf' });
 
   const copy = new File(jest.mocked(shareAsync).mock.calls[0][0]);
   expect([copy.name, await copy.text()]).toEqual(['Peña #4.pdf', 'new report']);
 });
 
-it('saves into the directory that the user picks', async () => {
+test('saves into the directory that the user picks', async () => {
   expect(await deviceFileSharer.saveFile(sharedFile)).toBe('saved');
   expect(await new File(pickedDirectory, 'Report.pdf').text()).toBe('new report');
 });
 
-it('numbers the name instead of replacing an earlier file', async () => {
+test('numbers the name instead of replacing an earlier file', async () => {
   new File(pickedDirectory, 'Report.pdf').write('first report');
   new File(pickedDirectory, 'Report (2).pdf').write('second report');
 
@@ -54,7 +54,7 @@ it('numbers the name instead of replacing an earlier file', async () => {
   expect(await new File(pickedDirectory, 'Report (3).pdf').text()).toBe('new report');
 });
 
-it.each(['ERR_FILE_PICKING_CANCELLED', 'ERR_PICKER_CANCELLED'])(
+test.each(['ERR_FILE_PICKING_CANCELLED', 'ERR_PICKER_CANCELLED'])(
   'reports the rejection %s as cancelled',
   async (code) => {
     pickDirectory.mockRejectedValue({ code });
@@ -63,7 +63,7 @@ it.each(['ERR_FILE_PICKING_CANCELLED', 'ERR_PICKER_CANCELLED'])(
   },
 );
 
-it('rejects when the picker fails', async () => {
+test('rejects when the picker fails', async () => {
   pickDirectory.mockRejectedValue(new Error('No view controller'));
 
   await expect(deviceFileSharer.saveFile(sharedFile)).rejects.toThrow('No view controller');

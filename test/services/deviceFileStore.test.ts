@@ -5,7 +5,7 @@ import { deviceFileStore as files } from '@/services/files/deviceFileStore';
 // jest-expo backs expo-file-system with the library's own in-memory native module.
 afterEach(() => Paths.document.list().forEach((entry) => entry.delete()));
 
-it.each([
+test.each([
   ['12 Oak St.pdf', '12%20Oak%20St.pdf'],
   ['Peña.pdf', 'Pe%C3%B1a.pdf'],
   ['Unit #4?.pdf', 'Unit%20%234%3F.pdf'],
@@ -20,36 +20,36 @@ it.each([
   expect(await files.listFiles('reports')).toEqual([`reports/${name}`]);
 });
 
-it('replaces an existing file on write', async () => {
+test('replaces an existing file on write', async () => {
   await files.writeText('a/note.txt', 'a long first text');
   await files.writeText('a/note.txt', 'second');
 
   expect(await files.readText('a/note.txt')).toBe('second');
 });
 
-it('stores base64 as its bytes', async () => {
+test('stores base64 as its bytes', async () => {
   await files.writeBase64('a/image.png', 'AAH/');
 
   expect(await files.getFileSize('a/image.png')).toBe(3);
   expect(await files.readBase64('a/image.png')).toBe('AAH/');
 });
 
-it('reports no size for a missing file', async () => {
+test('reports no size for a missing file', async () => {
   expect(await files.getFileSize('missing.jpg')).toBeNull();
 });
 
-it('lists files at any depth', async () => {
+test('lists files at any depth', async () => {
   await files.writeText('a/one.txt', '1');
   await files.writeText('a/b/c/two.txt', '2');
 
   expect((await files.listFiles('a')).sort()).toEqual(['a/b/c/two.txt', 'a/one.txt']);
 });
 
-it('lists nothing in a missing directory', async () => {
+test('lists nothing in a missing directory', async () => {
   expect(await files.listFiles('missing')).toEqual([]);
 });
 
-it('removes the temporary file that it imports', async () => {
+test('removes the temporary file that it imports', async () => {
   const temporaryUri = new File(Paths.cache, 'print.pdf').uri;
   new File(temporaryUri).write('pdf');
 
@@ -59,7 +59,7 @@ it('removes the temporary file that it imports', async () => {
   expect(new File(temporaryUri).exists).toBe(false);
 });
 
-it.each([
+test.each([
   ['copyFile', ['a/new.txt', 'a/old.txt']],
   ['moveFile', ['a/old.txt']],
 ] as const)('replaces the destination of %s', async (method, expectedPaths) => {
@@ -72,7 +72,7 @@ it.each([
   expect((await files.listFiles('a')).sort()).toEqual(expectedPaths);
 });
 
-it('deletes a directory with its contents', async () => {
+test('deletes a directory with its contents', async () => {
   await files.writeText('a/b/one.txt', '1');
 
   await files.deleteDirectory('a');
@@ -80,7 +80,7 @@ it('deletes a directory with its contents', async () => {
   expect(await files.getFileSize('a/b/one.txt')).toBeNull();
 });
 
-it.each(['deleteFile', 'deleteDirectory'] as const)(
+test.each(['deleteFile', 'deleteDirectory'] as const)(
   'lets %s of nothing succeed',
   async (method) => {
     await expect(files[method]('missing')).resolves.toBeUndefined();

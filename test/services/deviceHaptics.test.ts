@@ -8,13 +8,13 @@ jest.mock('expo-haptics', () => ({
   selectionAsync: jest.fn(),
 }));
 
-it('plays the selection feedback', () => {
+test('plays the selection feedback', () => {
   deviceHaptics.playSelection();
 
   expect(selectionAsync).toHaveBeenCalledTimes(1);
 });
 
-it('plays the success feedback', () => {
+test('plays the success feedback', () => {
   deviceHaptics.playSuccess();
 
   expect(notificationAsync).toHaveBeenCalledWith('success');

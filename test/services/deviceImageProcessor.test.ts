@@ -37,7 +37,7 @@ function mockSourceImage(width: number, height: number) {
   return { liveReferences, saveImage };
 }
 
-it.each([
+test.each([
   ['a landscape photo by its width', [4032, 3024], [1600, 1200]],
   ['a portrait photo by its height', [3024, 4032], [1200, 1600]],
   ['to whole pixels', [4000, 2251], [1600, 900]],
@@ -51,7 +51,7 @@ it.each([
   expect(image).toEqual({ uri: output.uri, width, height });
 });
 
-it('saves with the requested format and quality', async () => {
+test('saves with the requested format and quality', async () => {
   const { saveImage } = mockSourceImage(4032, 3024);
 
   await deviceImageProcessor.resizeImage(SOURCE_URI, PHOTO_OPTIONS);
@@ -59,7 +59,7 @@ it('saves with the requested format and quality', async () => {
   expect(saveImage).toHaveBeenCalledWith({ format: 'jpeg', compress: 0.7, base64: false });
 });
 
-it('releases every native reference', async () => {
+test('releases every native reference', async () => {
   const { liveReferences } = mockSourceImage(4032, 3024);
 
   await deviceImageProcessor.resizeImage(SOURCE_URI, PHOTO_OPTIONS);
@@ -67,7 +67,7 @@ it('releases every native reference', async () => {
   expect(liveReferences.size).toBe(0);
 });
 
-it('releases every native reference when saving fails', async () => {
+test('releases every native reference when saving fails', async () => {
   const { liveReferences, saveImage } = mockSourceImage(4032, 3024);
   saveImage.mockImplementation(() => {
     throw new Error('Disk full');
@@ -77,7 +77,7 @@ it('releases every native reference when saving fails', async () => {
   expect(liveReferences.size).toBe(0);
 });
 
-it('leaves no file behind after encoding', async () => {
+test('leaves no file behind after encoding', async () => {
   mockSourceImage(1600, 1200);
 
   expect(await deviceImageProcessor.encodeImage(SOURCE_URI, PHOTO_OPTIONS)).toBe('anBlZw==');

@@ -4,13 +4,13 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 
-it('reads back what it stored', async () => {
+test('reads back what it stored', async () => {
   await deviceKeyValueStore.setItem('records/initial/profile', '{}');
 
   expect(await deviceKeyValueStore.getItem('records/initial/profile')).toBe('{}');
 });
 
-it('reads a removed key as null', async () => {
+test('reads a removed key as null', async () => {
   await deviceKeyValueStore.setItem('settings', '{}');
   await deviceKeyValueStore.multiRemove(['settings']);
 

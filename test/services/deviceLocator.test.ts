@@ -14,7 +14,7 @@ jest.mock('expo-location', () => ({
 
 const location = jest.mocked(Location);
 
-it.each([
+test.each([
   ['granted', true, true],
   ['denied', true, false],
   ['servicesOff', false, false],
@@ -25,7 +25,7 @@ it.each([
   expect(await deviceLocator.requestAccess()).toBe(expectedAccess);
 });
 
-it('returns the fix with its accuracy and time', async () => {
+test('returns the fix with its accuracy and time', async () => {
   expect(await deviceLocator.getFix()).toEqual({
     latitude: 30.19,
     longitude: -98.08,
@@ -34,7 +34,7 @@ it('returns the fix with its accuracy and time', async () => {
   });
 });
 
-it('asks for a GPS fix without demanding network location', async () => {
+test('asks for a GPS fix without demanding network location', async () => {
   await deviceLocator.getFix();
 
   expect(location.getCurrentPositionAsync).toHaveBeenLastCalledWith({

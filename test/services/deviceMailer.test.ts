@@ -13,19 +13,19 @@ beforeEach(() => {
   jest.mocked(composeAsync).mockReset().mockResolvedValue({ status: 'sent' });
 });
 
-it('opens the composer with a plain-text body and the attachment', async () => {
+test('opens the composer with a plain-text body and the attachment', async () => {
   await deviceMailer.composeMail(DRAFT);
 
   expect(composeAsync).toHaveBeenCalledWith({ ...MESSAGE, attachments: [DRAFT.attachmentUri] });
 });
 
-it.each(['sent', 'saved', 'cancelled'])('trusts the status %s only on iOS', async (status) => {
+test.each(['sent', 'saved', 'cancelled'])('trusts the status %s only on iOS', async (status) => {
   jest.mocked(composeAsync).mockResolvedValue({ status });
 
   expect(await deviceMailer.composeMail(DRAFT)).toBe(Platform.OS === 'ios' ? status : 'unknown');
 });
 
-it('does not open the composer without a mail account', async () => {
+test('does not open the composer without a mail account', async () => {
   jest.mocked(isAvailableAsync).mockResolvedValue(false);
 
   expect(await deviceMailer.composeMail(DRAFT)).toBe('unavailable');

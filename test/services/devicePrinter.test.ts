@@ -6,7 +6,7 @@ jest.mock('expo-print', () => ({
   printToFileAsync: jest.fn(async () => ({ uri: 'file:///cache/Print/a.pdf', numberOfPages: 1 })),
 }));
 
-it('prints on US Letter without margins, whatever the system text size', async () => {
+test('prints on US Letter without margins, whatever the system text size', async () => {
   const uri = await devicePrinter.printToPdf('<p>Report</p>');
 
   expect(uri).toBe('file:///cache/Print/a.pdf');

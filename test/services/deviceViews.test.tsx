@@ -33,7 +33,7 @@ describe('DeviceSignaturePad', () => {
     return { pad: ref.current, onStrokeEnd };
   }
 
-  it('reports the end of a stroke', () => {
+  test('reports the end of a stroke', () => {
     const { onStrokeEnd } = renderPad();
 
     postMessage('END');
@@ -41,7 +41,7 @@ describe('DeviceSignaturePad', () => {
     expect(onStrokeEnd).toHaveBeenCalledTimes(1);
   });
 
-  it.each([
+  test.each([
     ['data:image/png;base64,aW5r', 'aW5r'],
     ['EMPTY', null],
     ['data:,', null],
@@ -56,11 +56,11 @@ describe('DeviceSignaturePad', () => {
     expect(await read).toBe(expectedBase64);
   });
 
-  it('reads as empty before the page has loaded', async () => {
+  test('reads as empty before the page has loaded', async () => {
     expect(await renderPad().pad.readPng()).toBeNull();
   });
 
-  it('ends a pending read when the page reloads', async () => {
+  test('ends a pending read when the page reloads', async () => {
     const { pad } = renderPad();
     postMessage('END');
 
@@ -70,13 +70,13 @@ describe('DeviceSignaturePad', () => {
     expect(await read).toBeNull();
   });
 
-  it('clears the page', () => {
+  test('clears the page', () => {
     renderPad().pad.clearStrokes();
 
     expect(mockInjectJavaScript).toHaveBeenLastCalledWith('clearSignature();true;');
   });
 
-  it('loads a page that may make no network request', () => {
+  test('loads a page that may make no network request', () => {
     renderPad();
 
     expect(getWebView().props.source.html).toContain(`content="default-src 'none';`);
@@ -86,14 +86,14 @@ describe('DeviceSignaturePad', () => {
 describe('DeviceHtmlPreview', () => {
   beforeEach(() => render(<DeviceHtmlPreview html="<p>Report</p>" />));
 
-  it('shows the document with JavaScript off', () => {
+  test('shows the document with JavaScript off', () => {
     expect(getWebView().props).toMatchObject({
       source: { html: '<p>Report</p>' },
       javaScriptEnabled: false,
     });
   });
 
-  it.each([
+  test.each([
     ['about:blank', true],
     ['https://example.com/', false],
     ['tel:5125550100', false],
@@ -101,7 +101,7 @@ describe('DeviceHtmlPreview', () => {
     expect(getWebView().props.onShouldStartLoadWithRequest({ url })).toBe(isAllowed);
   });
 
-  it.each(['onContentProcessDidTerminate', 'onRenderProcessGone'])('remounts %s', (eventName) => {
+  test.each(['onContentProcessDidTerminate', 'onRenderProcessGone'])('remounts %s', (eventName) => {
     const firstWebView = getWebView();
 
     act(() => firstWebView.props[eventName]());
@@ -118,11 +118,11 @@ describe('DeviceDatePicker', () => {
     return { onSelect, onDismiss, pickerProps: screen.UNSAFE_getByType(DateTimePicker).props };
   }
 
-  it('opens on the calendar date in local time', () => {
+  test('opens on the calendar date in local time', () => {
     expect(renderPicker().pickerProps.value).toEqual(new Date(2027, 0, 8));
   });
 
-  it('reports the local calendar date of a late evening', () => {
+  test('reports the local calendar date of a late evening', () => {
     const { onSelect, pickerProps } = renderPicker();
 
     pickerProps.onValueChange({}, new Date(2027, 0, 9, 23, 59));
@@ -130,7 +130,7 @@ describe('DeviceDatePicker', () => {
     expect(onSelect).toHaveBeenCalledWith('2027-01-09');
   });
 
-  it('closes after a selection on Android only', () => {
+  test('closes after a selection on Android only', () => {
     const { onDismiss, pickerProps } = renderPicker();
 
     pickerProps.onValueChange({}, new Date(2030, 0, 8));

@@ -23,14 +23,14 @@ function setUpBilling() {
 }
 
 describe('getPrice', () => {
-  it('returns the price as the store formats it', async () => {
+  test('returns the price as the store formats it', async () => {
     const { store, billing } = setUpBilling();
 
     expect(await billing.getPrice()).toEqual({ status: 'loaded', price: '49,99 €' });
     expect(store.getPrice).toHaveBeenCalledWith(UNLOCK_PRODUCT_ID);
   });
 
-  it('reports an unreachable store', async () => {
+  test('reports an unreachable store', async () => {
     const { store, billing } = setUpBilling();
     store.getPrice.mockRejectedValue(UNREACHABLE);
 
@@ -39,21 +39,21 @@ describe('getPrice', () => {
 });
 
 describe('buyUnlock', () => {
-  it('unlocks with a verified purchase and finishes it', async () => {
+  test('unlocks with a verified purchase and finishes it', async () => {
     const { store, billing } = setUpBilling();
 
     expect(await billing.buyUnlock()).toEqual(UNLOCKED);
     expect(store.finishPurchase).toHaveBeenCalledWith('order-1');
   });
 
-  it('unlocks even when finishing fails', async () => {
+  test('unlocks even when finishing fails', async () => {
     const { store, billing } = setUpBilling();
     store.finishPurchase.mockRejectedValue(UNREACHABLE);
 
     expect(await billing.buyUnlock()).toEqual(UNLOCKED);
   });
 
-  it.each([
+  test.each([
     ['an unverified purchase', buildPurchase({ isVerified: false }), 'refused'],
     ['a pending Play payment', buildPurchase({ state: 'pending' }), 'pending'],
     ['an Ask to Buy request', null, 'pending'],
@@ -65,7 +65,7 @@ describe('buyUnlock', () => {
     expect(store.finishPurchase).not.toHaveBeenCalled();
   });
 
-  it.each([
+  test.each([
     ['cancelled', createStoreError('ERR_STORE_CANCELLED')],
     ['unreachable', UNREACHABLE],
     ['refused', createStoreError('ERR_STORE_REFUSED')],
@@ -77,7 +77,7 @@ describe('buyUnlock', () => {
     expect(await billing.buyUnlock()).toEqual({ status });
   });
 
-  it('unlocks when the product is already owned', async () => {
+  test('unlocks when the product is already owned', async () => {
     const { store, billing } = setUpBilling();
     store.purchaseProduct.mockRejectedValue(createStoreError('ERR_STORE_ALREADY_OWNED'));
     store.getPurchases.mockResolvedValue([buildPurchase()]);
@@ -85,7 +85,7 @@ describe('buyUnlock', () => {
     expect(await billing.buyUnlock()).toEqual(UNLOCKED);
   });
 
-  it('reports a refusal when the store says owned but lists no purchase', async () => {
+  test('reports a refusal when the store says owned but lists no purchase', async () => {
     const { store, billing } = setUpBilling();
     store.purchaseProduct.mockRejectedValue(createStoreError('ERR_STORE_ALREADY_OWNED'));
 
@@ -94,7 +94,7 @@ describe('buyUnlock', () => {
 });
 
 describe('restorePurchase', () => {
-  it('does not ask for a sign-in when the device already knows the purchase', async () => {
+  test('does not ask for a sign-in when the device already knows the purchase', async () => {
     const { store, billing } = setUpBilling();
     store.getPurchases.mockResolvedValue([buildPurchase()]);
 
@@ -102,21 +102,21 @@ describe('restorePurchase', () => {
     expect(store.syncPurchases).not.toHaveBeenCalled();
   });
 
-  it('finds a purchase that appears after syncing', async () => {
+  test('finds a purchase that appears after syncing', async () => {
     const { store, billing } = setUpBilling();
     store.getPurchases.mockResolvedValueOnce([]).mockResolvedValue([buildPurchase()]);
 
     expect(await billing.restorePurchase()).toEqual(UNLOCKED);
   });
 
-  it('does not restore a refunded purchase', async () => {
+  test('does not restore a refunded purchase', async () => {
     const { store, billing } = setUpBilling();
     store.getPurchases.mockResolvedValue([buildPurchase({ state: 'revoked' })]);
 
     expect(await billing.restorePurchase()).toEqual({ status: 'notFound' });
   });
 
-  it('does not mistake an unreachable store for an account without a purchase', async () => {
+  test('does not mistake an unreachable store for an account without a purchase', async () => {
     const { store, billing } = setUpBilling();
     store.syncPurchases.mockRejectedValue(UNREACHABLE);
 
@@ -125,7 +125,7 @@ describe('restorePurchase', () => {
 });
 
 describe('isUnlocked', () => {
-  it('finishes a purchase that completed while the app was closed', async () => {
+  test('finishes a purchase that completed while the app was closed', async () => {
     const { store, billing } = setUpBilling();
     store.getPurchases.mockResolvedValue([buildPurchase()]);
 
@@ -133,7 +133,7 @@ describe('isUnlocked', () => {
     expect(store.finishPurchase).toHaveBeenCalledWith('order-1');
   });
 
-  it('does not finish a purchase twice', async () => {
+  test('does not finish a purchase twice', async () => {
     const { store, billing } = setUpBilling();
     store.getPurchases.mockResolvedValue([buildPurchase({ isFinished: true })]);
 
@@ -142,27 +142,27 @@ describe('isUnlocked', () => {
     expect(store.finishPurchase).not.toHaveBeenCalled();
   });
 
-  it('reports a refund that the App Store lists', async () => {
+  test('reports a refund that the App Store lists', async () => {
     const { store, billing } = setUpBilling();
     store.getPurchases.mockResolvedValue([buildPurchase({ state: 'revoked' })]);
 
     expect(await billing.isUnlocked('order-1')).toEqual({ status: 'revoked' });
   });
 
-  it('ignores the refund of an earlier purchase', async () => {
+  test('ignores the refund of an earlier purchase', async () => {
     const { store, billing } = setUpBilling();
     store.getPurchases.mockResolvedValue([buildPurchase({ id: 'order-0', state: 'revoked' })]);
 
     expect(await billing.isUnlocked('order-1')).toEqual({ status: 'notFound' });
   });
 
-  it('does not treat a missing purchase as a refund', async () => {
+  test('does not treat a missing purchase as a refund', async () => {
     const { billing } = setUpBilling();
 
     expect(await billing.isUnlocked('order-1')).toEqual({ status: 'notFound' });
   });
 
-  it('does not ask for a sign-in', async () => {
+  test('does not ask for a sign-in', async () => {
     const { store, billing } = setUpBilling();
 
     await billing.isUnlocked('order-1');
@@ -170,7 +170,7 @@ describe('isUnlocked', () => {
     expect(store.syncPurchases).not.toHaveBeenCalled();
   });
 
-  it('reports a store that cannot be reached', async () => {
+  test('reports a store that cannot be reached', async () => {
     const { store, billing } = setUpBilling();
     store.getPurchases.mockRejectedValue(UNREACHABLE);
 
@@ -178,7 +178,7 @@ describe('isUnlocked', () => {
   });
 });
 
-it('removes the native listener on unsubscribe', () => {
+test('removes the native listener on unsubscribe', () => {
   const { store, billing } = setUpBilling();
   const remove = jest.fn();
   store.addListener.mockReturnValue({ remove });

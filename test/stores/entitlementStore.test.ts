@@ -18,7 +18,7 @@ async function loadStore(keyValueStore = createMemoryKeyValueStore()) {
 }
 
 describe('the free-use counter', () => {
-  it('allows three creations, even when four start at once', async () => {
+  test('allows three creations, even when four start at once', async () => {
     const { entitlement } = await loadStore();
     const create = jest.fn(createSuccessfully);
 
@@ -30,7 +30,7 @@ describe('the free-use counter', () => {
     expect(create).toHaveBeenCalledTimes(3);
   });
 
-  it('survives a relaunch', async () => {
+  test('survives a relaunch', async () => {
     const { entitlement, reloadStore } = await loadStore();
 
     await entitlement.runCountedCreation(createSuccessfully);
@@ -38,7 +38,7 @@ describe('the free-use counter', () => {
     expect((await reloadStore()).freeUseCount.getState()).toBe(1);
   });
 
-  it('does not count a creation that fails', async () => {
+  test('does not count a creation that fails', async () => {
     const { entitlement, reloadStore } = await loadStore();
 
     const creation = entitlement.runCountedCreation(() => Promise.reject(new Error('Read failed')));
@@ -47,7 +47,7 @@ describe('the free-use counter', () => {
     expect((await reloadStore()).freeUseCount.getState()).toBe(0);
   });
 
-  it('counts once when its write fails and is retried', async () => {
+  test('counts once when its write fails and is retried', async () => {
     const { keyValueStore, storage, entitlement, reloadStore } = await loadStore();
     const setItem = jest.spyOn(keyValueStore, 'setItem').mockRejectedValue(new Error('Disk full'));
     await entitlement.runCountedCreation(createSuccessfully);
@@ -58,7 +58,7 @@ describe('the free-use counter', () => {
     expect((await reloadStore()).freeUseCount.getState()).toBe(1);
   });
 
-  it('is written before the inspection that it counts', async () => {
+  test('is written before the inspection that it counts', async () => {
     const { keyValueStore, storage, entitlement } = await loadStore();
 
     await entitlement.runCountedCreation(async () => storage.queueWrite('inspection', {}));
@@ -67,7 +67,7 @@ describe('the free-use counter', () => {
     expect(await keyValueStore.getAllKeys()).toEqual(['free-use-count', 'inspection']);
   });
 
-  it('does not count while unlocked', async () => {
+  test('does not count while unlocked', async () => {
     const { entitlement } = await loadStore();
     await entitlement.applyResult(buildUnlocked('order-1'));
 
@@ -78,7 +78,7 @@ describe('the free-use counter', () => {
 });
 
 describe('the unlock', () => {
-  it('is stored with its transaction', async () => {
+  test('is stored with its transaction', async () => {
     const { entitlement, reloadStore } = await loadStore();
 
     await entitlement.applyResult(buildUnlocked('order-1'));
@@ -90,7 +90,7 @@ describe('the unlock', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['unreachable', true],
     ['refused', true],
     ['notFound', true],
@@ -105,7 +105,7 @@ describe('the unlock', () => {
     expect(entitlement.purchase.getState()).toMatchObject({ lifetimeUnlocked });
   });
 
-  it('survives a late revocation of the purchase that it replaced', async () => {
+  test('survives a late revocation of the purchase that it replaced', async () => {
     const { entitlement } = await loadStore();
     await entitlement.applyResult(buildUnlocked('order-1'));
 
