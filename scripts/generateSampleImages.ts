@@ -1,14 +1,13 @@
-// Rewrites images/ from the drawings in ../sample, whose SVG filters a phone cannot render.
-// Usage: npx tsx dev/seed/renderImages.ts
+// A phone cannot render the SVG filters of the sample drawings, so the dev entry bundles bitmaps.
 import path from 'node:path';
 
 import sharp from 'sharp';
 
-import { SAMPLE_LOGO_SVG, SAMPLE_SCENES, SAMPLE_SIGNATURE_SVGS } from '../sample/sampleImages';
+import { SAMPLE_LOGO_SVG, SAMPLE_SCENES, SAMPLE_SIGNATURE_SVGS } from '../dev/sample/sampleImages';
 
 const getOutputPath = (fileName: string) => path.resolve('dev/seed/images', fileName);
 
-async function renderImages(): Promise<void> {
+async function writeSampleImages(): Promise<void> {
   for (const [index, { svg }] of SAMPLE_SCENES.entries()) {
     await sharp(Buffer.from(svg))
       .jpeg({ quality: 45, mozjpeg: true })
@@ -19,4 +18,4 @@ async function renderImages(): Promise<void> {
   }
 }
 
-void renderImages();
+void writeSampleImages();
