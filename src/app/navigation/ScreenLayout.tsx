@@ -19,7 +19,7 @@ export function ScreenLayout({ params, isModal, children }: ScreenLayoutProps) {
     <DialogProvider>
       <SafeAreaView
         edges={['left', 'right']}
-        style={[styles.fill, { backgroundColor: colors.surface }]}
+        style={[styles.flexible, { backgroundColor: colors.surface }]}
       >
         {params && 'inspectionId' in params ? (
           <InspectionScope inspectionId={String(params.inspectionId)}>{children}</InspectionScope>
@@ -34,5 +34,5 @@ export function ScreenLayout({ params, isModal, children }: ScreenLayoutProps) {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  flexible: { flex: 1 },
 });

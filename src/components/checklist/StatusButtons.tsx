@@ -23,8 +23,10 @@ export function StatusButtons({ itemLabel, value, onChange }: StatusButtonsProps
     <View role="radiogroup" style={styles.group}>
       {ANSWER_STATUSES.map((status) => {
         const isSelected = status === value;
-        const fill = isSelected ? statusColors[status].solid : colors.surfaceMuted;
-        const ink = isSelected ? statusColors[status].onSolid : statusColors.unanswered.onTint;
+        const backgroundColor = isSelected ? statusColors[status].solid : colors.surfaceMuted;
+        const contentColor = isSelected
+          ? statusColors[status].onSolid
+          : statusColors.unanswered.onTint;
         const icon = STATUS_ICONS[status];
         return (
           <Touchable
@@ -33,10 +35,10 @@ export function StatusButtons({ itemLabel, value, onChange }: StatusButtonsProps
             label={`${STATUS_LABELS[status]}: ${itemLabel}`}
             aria-checked={isSelected}
             onPress={() => onChange(status)}
-            style={[styles.button, isCompact && styles.halfWidth, { backgroundColor: fill }]}
+            style={[styles.button, isCompact && styles.halfWidth, { backgroundColor }]}
           >
-            <Icon name={isSelected ? icon : `${icon}-outline`} color={ink} />
-            <Text variant="label" style={{ color: ink }}>
+            <Icon name={isSelected ? icon : `${icon}-outline`} color={contentColor} />
+            <Text variant="label" style={{ color: contentColor }}>
               {STATUS_LABELS[status]}
             </Text>
           </Touchable>

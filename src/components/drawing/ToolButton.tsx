@@ -37,7 +37,7 @@ export function ToolButton({
 }: ToolButtonProps) {
   const { colors } = useTheme();
   const { fontScale } = useLayout();
-  const ink = isSelected ? 'onInverseSurface' : 'text';
+  const contentColor = isSelected ? 'onInverseSurface' : 'text';
   return (
     <Touchable
       label={accessibilityLabel}
@@ -57,9 +57,14 @@ export function ToolButton({
       ]}
     >
       <View style={styles.picture}>
-        {icon ? <Icon name={icon} color={colors[ink]} size={24} /> : children}
+        {icon ? <Icon name={icon} color={colors[contentColor]} size={24} /> : children}
       </View>
-      <Text variant="caption" color={ink} isCentered maxFontSizeMultiplier={DRAWING_MAX_FONT_SCALE}>
+      <Text
+        variant="caption"
+        color={contentColor}
+        isCentered
+        maxFontSizeMultiplier={DRAWING_MAX_FONT_SCALE}
+      >
         {label}
       </Text>
     </Touchable>

@@ -35,7 +35,7 @@ export function FractionKeys({ inchesText, onChange }: FractionKeysProps) {
       <Row role="radiogroup" aria-label="Tape fraction" gap="xs" canWrap>
         {FRACTIONS.map((fraction) => {
           const isSelected = inchesText === replaceFraction(inchesText, fraction);
-          const restingColor = fraction.endsWith('/16')
+          const unselectedColor = fraction.endsWith('/16')
             ? colors.surfaceMuted
             : colors.primaryTintStrong;
           return (
@@ -47,7 +47,10 @@ export function FractionKeys({ inchesText, onChange }: FractionKeysProps) {
               onPress={() => selectFraction(fraction)}
               style={[
                 styles.key,
-                { flexBasis, backgroundColor: isSelected ? colors.inverseSurface : restingColor },
+                {
+                  flexBasis,
+                  backgroundColor: isSelected ? colors.inverseSurface : unselectedColor,
+                },
               ]}
             >
               <Text variant="label" color={isSelected ? 'onInverseSurface' : 'text'}>

@@ -8,7 +8,7 @@ import { LogoField } from './LogoField';
 
 export function ProfileFields({ form }: { form: UseFormReturn<ProfileFormValues> }) {
   const { control, setFocus } = form;
-  const getPropsToReach = (nextName: keyof ProfileFormValues) =>
+  const getNextFieldProps = (nextName: keyof ProfileFormValues) =>
     ({
       control,
       autoCorrect: false,
@@ -24,21 +24,21 @@ export function ProfileFields({ form }: { form: UseFormReturn<ProfileFormValues>
           label="Your name"
           autoCapitalize="words"
           autoComplete="name"
-          {...getPropsToReach('company')}
+          {...getNextFieldProps('company')}
         />
         <FormTextField
           name="company"
           label="Company"
           autoCapitalize="words"
           textContentType="organizationName"
-          {...getPropsToReach('licenseNumber')}
+          {...getNextFieldProps('licenseNumber')}
         />
         <FormTextField
           name="licenseNumber"
           label="License number"
           autoCapitalize="characters"
           autoComplete="off"
-          {...getPropsToReach('phone')}
+          {...getNextFieldProps('phone')}
         />
       </Card>
       <Card>
@@ -48,7 +48,7 @@ export function ProfileFields({ form }: { form: UseFormReturn<ProfileFormValues>
           isOptional
           inputMode="tel"
           autoComplete="tel"
-          {...getPropsToReach('email')}
+          {...getNextFieldProps('email')}
         />
         <FormTextField
           control={control}

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { brandColors, radius, spacing } from '@/constants/theme';
 import { useServices } from '@/contexts/appContexts';
 
-/** Navy ink on white in both themes, as it prints. */
+/** Navy strokes on white in both themes, as it prints. */
 export function SignatureImage({ path, height }: { path: string; height: number }) {
   const { files } = useServices();
   return (
-    <View style={[styles.paper, { height }]}>
+    <View style={[styles.frame, { height }]}>
       <Image
         source={files.getUri(path)}
         alt="Signature"
@@ -20,7 +20,7 @@ export function SignatureImage({ path, height }: { path: string; height: number 
 }
 
 const styles = StyleSheet.create({
-  paper: {
+  frame: {
     alignSelf: 'stretch',
     padding: spacing.xs,
     borderRadius: radius.chip,

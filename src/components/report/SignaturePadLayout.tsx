@@ -30,13 +30,13 @@ export function SignaturePadLayout({ title, subtitle, onSave, children }: Signat
   const { SignaturePad } = useServices().views;
   const { showMessage } = useDialogs();
   const padRef = useRef<SignaturePadHandle>(null);
-  const [hasInk, setHasInk] = useState(false);
-  const runSave = useDiscardGuard(hasInk);
+  const [hasStrokes, setHasStrokes] = useState(false);
+  const runSave = useDiscardGuard(hasStrokes);
   const { isRunning, runTask } = useExclusiveTask();
 
   function clearPad(): void {
     padRef.current?.clearStrokes();
-    setHasInk(false);
+    setHasStrokes(false);
   }
 
   async function saveSignature(): Promise<void> {
@@ -59,7 +59,7 @@ export function SignaturePadLayout({ title, subtitle, onSave, children }: Signat
           title={title}
           subtitle={subtitle}
           trailing={
-            <IconButton icon="refresh" label="Clear" isDisabled={!hasInk} onPress={clearPad} />
+            <IconButton icon="refresh" label="Clear" isDisabled={!hasStrokes} onPress={clearPad} />
           }
         />
       }
@@ -75,7 +75,7 @@ export function SignaturePadLayout({ title, subtitle, onSave, children }: Signat
       }
     >
       <View style={styles.column}>
-        <View style={styles.paper}>
+        <View style={styles.pad}>
           <View style={styles.signatureLine}>
             <Text variant="secondary" maxFontSizeMultiplier={1.3} style={styles.hint}>
               Sign above the line
@@ -84,7 +84,7 @@ export function SignaturePadLayout({ title, subtitle, onSave, children }: Signat
           <SignaturePad
             ref={padRef}
             penColor={brandColors.navy}
-            onStrokeEnd={() => setHasInk(true)}
+            onStrokeEnd={() => setHasStrokes(true)}
           />
         </View>
       </View>
@@ -102,7 +102,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  paper: {
+  pad: {
     flex: 1,
     maxHeight: 340,
     overflow: 'hidden',

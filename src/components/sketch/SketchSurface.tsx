@@ -7,7 +7,7 @@ import { renderSketchSvg } from '@/report/graphics/sketchSvg';
 import { getSelectedElement } from './sketchStrokes';
 import type { SketchEditor } from './useSketchEditor';
 
-const STEP = 0.05;
+const MOVE_STEP = 0.05;
 
 export function SketchSurface({ editor }: { editor: SketchEditor }) {
   const { state, selectedElement } = editor;
@@ -16,10 +16,10 @@ export function SketchSurface({ editor }: { editor: SketchEditor }) {
   // A screen reader takes over dragging, so these actions stand in for it.
   const actions: Record<string, () => void> = {
     'Select next': editor.selectNextElement,
-    'Move left': () => editor.moveSelection([-STEP, 0]),
-    'Move right': () => editor.moveSelection([STEP, 0]),
-    'Move up': () => editor.moveSelection([0, -STEP]),
-    'Move down': () => editor.moveSelection([0, STEP]),
+    'Move left': () => editor.moveSelection([-MOVE_STEP, 0]),
+    'Move right': () => editor.moveSelection([MOVE_STEP, 0]),
+    'Move up': () => editor.moveSelection([0, -MOVE_STEP]),
+    'Move down': () => editor.moveSelection([0, MOVE_STEP]),
     'Add line': editor.addLine,
   };
 

@@ -22,7 +22,7 @@ export function Banner({ title, message, tone = 'info', icon, action }: BannerPr
   const theme = useTheme();
   const { isCompact, isNarrow } = useLayout();
   const { tint, onTint } = getToneColors(theme, tone);
-  const ink = tone === 'info' ? theme.colors.text : onTint;
+  const contentColor = tone === 'info' ? theme.colors.text : onTint;
   const isActionBelow = isCompact || message !== undefined;
   const actionButton = action && (
     <Touchable label={action.label} onPress={() => action.onPress()} style={styles.action}>
@@ -35,13 +35,13 @@ export function Banner({ title, message, tone = 'info', icon, action }: BannerPr
     <View aria-live="polite" style={[styles.banner, { backgroundColor: tint }]}>
       <Row gap="md">
         <Row gap="md" style={styles.content}>
-          {!isNarrow && <Icon name={icon ?? TONE_ICONS[tone]} color={ink} />}
+          {!isNarrow && <Icon name={icon ?? TONE_ICONS[tone]} color={contentColor} />}
           <View style={styles.text}>
-            <Text variant="label" style={{ color: ink }}>
+            <Text variant="label" style={{ color: contentColor }}>
               {title}
             </Text>
             {message ? (
-              <Text variant="secondary" style={{ color: ink }}>
+              <Text variant="secondary" style={{ color: contentColor }}>
                 {message}
               </Text>
             ) : null}

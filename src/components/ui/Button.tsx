@@ -25,11 +25,23 @@ interface ButtonProps {
 function getButtonColors({ colors, statusColors }: Theme, variant: ButtonVariant) {
   const { solid, onSolid } = statusColors.fail;
   return {
-    primary: { fill: colors.primary, edge: colors.primary, ink: colors.onPrimary },
-    secondary: { fill: colors.surface, edge: colors.inputBorder, ink: colors.text },
-    danger: { fill: solid, edge: solid, ink: onSolid },
-    link: { fill: 'transparent', edge: 'transparent', ink: colors.link },
-    dangerLink: { fill: 'transparent', edge: 'transparent', ink: colors.danger },
+    primary: {
+      backgroundColor: colors.primary,
+      borderColor: colors.primary,
+      contentColor: colors.onPrimary,
+    },
+    secondary: {
+      backgroundColor: colors.surface,
+      borderColor: colors.inputBorder,
+      contentColor: colors.text,
+    },
+    danger: { backgroundColor: solid, borderColor: solid, contentColor: onSolid },
+    link: { backgroundColor: 'transparent', borderColor: 'transparent', contentColor: colors.link },
+    dangerLink: {
+      backgroundColor: 'transparent',
+      borderColor: 'transparent',
+      contentColor: colors.danger,
+    },
   }[variant];
 }
 
@@ -43,7 +55,7 @@ export function Button({
   isDisabled = false,
   style,
 }: ButtonProps) {
-  const { fill, edge, ink } = getButtonColors(useTheme(), variant);
+  const { backgroundColor, borderColor, contentColor } = getButtonColors(useTheme(), variant);
   const { isNarrow } = useLayout();
   const isLink = variant === 'link' || variant === 'dangerLink';
   return (
@@ -52,16 +64,17 @@ export function Button({
       onPress={isBusy ? undefined : () => onPress()}
       disabled={isDisabled}
       aria-busy={isBusy}
-      style={[
-        styles.button,
-        !isLink && styles.filled,
-        { backgroundColor: fill, borderColor: edge },
-        style,
-      ]}
+      style={[styles.button, !isLink && styles.filled, { backgroundColor, borderColor }, style]}
     >
-      {isBusy && <ActivityIndicator color={ink} />}
-      {icon && !isBusy && !isNarrow && <Icon name={icon} color={ink} size={isLink ? 20 : 22} />}
-      <Text variant={isLink ? 'bodyStrong' : 'cardTitle'} isCentered style={{ color: ink }}>
+      {isBusy && <ActivityIndicator color={contentColor} />}
+      {icon && !isBusy && !isNarrow && (
+        <Icon name={icon} color={contentColor} size={isLink ? 20 : 22} />
+      )}
+      <Text
+        variant={isLink ? 'bodyStrong' : 'cardTitle'}
+        isCentered
+        style={{ color: contentColor }}
+      >
         {label}
       </Text>
     </Touchable>

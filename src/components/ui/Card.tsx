@@ -8,7 +8,7 @@ import { Touchable } from './Touchable';
 
 interface CardProps {
   children: ReactNode;
-  /** Gives the card the orange edge. */
+  /** Gives the card an orange border. */
   isAccented?: boolean;
   /** Makes the whole card one button. */
   action?: { label: string; onPress(): void };

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { radius, spacing } from '@/constants/theme';
+import { radius, spacing, type Theme } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
 import { Icon, type IconName } from './Icon';
@@ -17,6 +17,31 @@ interface ChipProps {
   isAccented?: boolean;
 }
 
+function getChipColors(
+  { colors }: Theme,
+  { isSelected, isAccented }: Pick<ChipProps, 'isSelected' | 'isAccented'>,
+) {
+  if (isSelected) {
+    return {
+      backgroundColor: colors.inverseSurface,
+      borderColor: colors.inverseSurface,
+      contentColor: colors.onInverseSurface,
+    };
+  }
+  if (isAccented) {
+    return {
+      backgroundColor: colors.primaryTint,
+      borderColor: colors.primary,
+      contentColor: colors.link,
+    };
+  }
+  return {
+    backgroundColor: colors.surface,
+    borderColor: colors.inputBorder,
+    contentColor: colors.text,
+  };
+}
+
 export function Chip({
   label,
   onPress,
@@ -25,23 +50,20 @@ export function Chip({
   isSelected,
   isAccented,
 }: ChipProps) {
-  const { colors } = useTheme();
-  let look = { fill: colors.surface, edge: colors.inputBorder, ink: colors.text };
-  if (isAccented) look = { fill: colors.primaryTint, edge: colors.primary, ink: colors.link };
-  if (isSelected) {
-    const fill = colors.inverseSurface;
-    look = { fill, edge: fill, ink: colors.onInverseSurface };
-  }
+  const { backgroundColor, borderColor, contentColor } = getChipColors(useTheme(), {
+    isSelected,
+    isAccented,
+  });
   return (
     <Touchable
       label={accessibilityLabel}
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
       onPress={() => onPress()}
-      style={[styles.chip, { backgroundColor: look.fill, borderColor: look.edge }]}
+      style={[styles.chip, { backgroundColor, borderColor }]}
     >
-      {icon && <Icon name={icon} color={look.ink} size={18} />}
-      <Text variant="label" style={{ color: look.ink }}>
+      {icon && <Icon name={icon} color={contentColor} size={18} />}
+      <Text variant="label" style={{ color: contentColor }}>
         {label}
       </Text>
     </Touchable>

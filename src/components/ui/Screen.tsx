@@ -34,7 +34,7 @@ export function Screen({ children, header, footer, isScrollable = true, scrollRe
   const isFooterSticky = !isOnTab && !(isShort && isScrollable);
   const [footerHeight, setFooterHeight] = useState(0);
   return (
-    <View style={[styles.fill, { backgroundColor: colors.background }]}>
+    <View style={[styles.flexible, { backgroundColor: colors.background }]}>
       {header}
       {isScrollable ? (
         <ScreenScrollView
@@ -49,7 +49,7 @@ export function Screen({ children, header, footer, isScrollable = true, scrollRe
           {children}
         </ScreenScrollView>
       ) : (
-        <View style={styles.fill}>{children}</View>
+        <View style={styles.flexible}>{children}</View>
       )}
       {footer && (
         <KeyboardStickyView
@@ -77,7 +77,7 @@ export function Screen({ children, header, footer, isScrollable = true, scrollRe
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  flexible: { flex: 1 },
   column: {
     width: '100%',
     maxWidth: sizes.contentWidth,

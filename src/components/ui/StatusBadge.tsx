@@ -9,7 +9,7 @@ import { Icon } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
 
-/** Filled icons. Each has an outlined twin whose name ends in `-outline`. */
+/** Filled icons. Each has an outlined variant whose name ends in `-outline`. */
 export const STATUS_ICONS = {
   pass: 'checkmark-circle',
   concern: 'warning',
