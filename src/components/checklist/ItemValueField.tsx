@@ -5,6 +5,7 @@ import { Input } from '@/components/ui/Input';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { parseOptionalNumberInput, type NumberRules } from '@/domain/numberInput';
+import { FieldError } from '../ui/FieldError';
 
 const VALUE_RULES: NumberRules = { maxDecimalPlaces: 2, min: 0, max: 99_999 };
 
@@ -39,11 +40,7 @@ export function ItemValueField({ itemLabel, unit, value, onChange }: ItemValueFi
           {unit}
         </Text>
       </Row>
-      {error ? (
-        <Text variant="label" color="danger" role="alert">
-          {error}
-        </Text>
-      ) : null}
+      <FieldError message={error} />
     </>
   );
 }

@@ -5,6 +5,7 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { useLayout } from '@/hooks/useLayout';
+import { FieldError } from '../ui/FieldError';
 
 const CONTROL_WIDTH = 188;
 
@@ -31,11 +32,7 @@ export function InputRow({ label, unit, error, children }: InputRowProps) {
         </View>
         <View style={{ width: isCompact ? '100%' : CONTROL_WIDTH * fontScale }}>{children}</View>
       </Row>
-      {error ? (
-        <Text variant="label" color="danger" role="alert">
-          {error}
-        </Text>
-      ) : null}
+      <FieldError message={error} />
     </View>
   );
 }

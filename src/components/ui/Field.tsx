@@ -3,6 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 
+import { FieldError } from './FieldError';
 import { Text } from './Text';
 
 export interface FieldProps {
@@ -33,11 +34,7 @@ export function Field({
         )}
       </Text>
       {children}
-      {error ? (
-        <Text variant="label" color="danger" role="alert">
-          {error}
-        </Text>
-      ) : null}
+      <FieldError message={error} />
       {hint && !error ? (
         <Text variant="secondary" color="textSecondary">
           {hint}

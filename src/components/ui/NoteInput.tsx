@@ -4,19 +4,17 @@ import { MAX_NOTE_LENGTH } from '@/constants/limits';
 import { spacing } from '@/constants/theme';
 import { formatCount } from '@/domain/text';
 
+import { FieldError } from './FieldError';
 import { Input, type InputProps } from './Input';
-import { Text } from './Text';
+
+const LIMIT_MESSAGE = `This note is full. It holds up to ${formatCount(MAX_NOTE_LENGTH, 'character')}.`;
 
 /** A plain multiline field, so that keyboard dictation works. It grows with its text. */
 export function NoteInput(props: InputProps & { value: string }) {
   return (
     <View style={styles.container}>
       <Input multiline scrollEnabled={false} maxLength={MAX_NOTE_LENGTH} {...props} />
-      {props.value.length >= MAX_NOTE_LENGTH && (
-        <Text variant="label" color="danger" role="alert">
-          This note is full. It holds up to {formatCount(MAX_NOTE_LENGTH, 'character')}.
-        </Text>
-      )}
+      {props.value.length >= MAX_NOTE_LENGTH && <FieldError message={LIMIT_MESSAGE} />}
     </View>
   );
 }
