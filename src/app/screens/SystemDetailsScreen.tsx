@@ -2,10 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { FieldPair } from '@/components/system/FieldPair';
 import { ReadingsFields } from '@/components/system/ReadingsFields';
 import { SuggestionField } from '@/components/system/SuggestionField';
 import { Card } from '@/components/ui/Card';
+import { FieldPair } from '@/components/ui/FieldPair';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { SectionHeading } from '@/components/ui/SectionHeading';

@@ -1,17 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { HeroCard } from '@/components/ui/HeroCard';
-import { spacing } from '@/constants/theme';
 import { computeReadingMpi, formatMpi, parseInches, parseMinutes } from '@/domain/perc';
 import { percFormSchema, type PercFormValues } from '@/domain/percForm';
 import type { PercReadingInput } from '@/domain/percReadings';
-import { useLayout } from '@/hooks/useLayout';
+import { FieldPair } from '../ui/FieldPair';
 
 import { FractionKeys } from './FractionKeys';
 
@@ -24,14 +22,12 @@ interface PercReadingFormProps {
 }
 
 export function PercReadingForm({ defaultValues, children, ...sheetProps }: PercReadingFormProps) {
-  const { isCompact } = useLayout();
   const form = useForm({ resolver: zodResolver(percFormSchema), defaultValues });
   const { control, setFocus, setValue } = form;
   const [minutesText, inchesText] = useWatch({ control, name: ['minutes', 'inches'] });
   const minutes = parseMinutes(minutesText);
   const inches = parseInches(inchesText);
   const mpi = minutes === null || inches === null ? null : computeReadingMpi({ minutes, inches });
-  const fieldStyle = !isCompact && styles.sideBySideField;
 
   return (
     <FormSheet form={form} submitLabel="Save reading" {...sheetProps}>
@@ -48,14 +44,13 @@ export function PercReadingForm({ defaultValues, children, ...sheetProps }: Perc
           submitBehavior="submit"
           onSubmitEditing={() => setFocus('minutes')}
         />
-        <View style={[styles.measurements, !isCompact && styles.sideBySide]}>
+        <FieldPair>
           <FormTextField
             control={control}
             name="minutes"
             label="Minutes"
             inputMode="decimal"
             autoComplete="off"
-            style={fieldStyle}
           />
           <FormTextField
             control={control}
@@ -63,9 +58,8 @@ export function PercReadingForm({ defaultValues, children, ...sheetProps }: Perc
             label="Inches dropped"
             inputMode="decimal"
             autoComplete="off"
-            style={fieldStyle}
           />
-        </View>
+        </FieldPair>
         <FractionKeys
           inchesText={inchesText}
           onChange={(text) => setValue('inches', text, { shouldDirty: true, shouldValidate: true })}
@@ -76,9 +70,3 @@ export function PercReadingForm({ defaultValues, children, ...sheetProps }: Perc
     </FormSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  measurements: { gap: spacing.md },
-  sideBySide: { flexDirection: 'row' },
-  sideBySideField: { flex: 1 },
-});

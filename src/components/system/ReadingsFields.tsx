@@ -5,8 +5,8 @@ import { Card } from '@/components/ui/Card';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { tankReadingsSchema, type SystemFormValues } from '@/domain/systemForm';
 import { createSolidsInsight, type SystemValues } from '@/domain/systemSummary';
+import { FieldPair } from '../ui/FieldPair';
 
-import { FieldPair } from './FieldPair';
 import { SystemInsights } from './SystemInsights';
 import { TankDiagram } from './TankDiagram';
 
