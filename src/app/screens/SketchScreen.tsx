@@ -2,11 +2,11 @@ import { DrawingLayout } from '@/components/drawing/DrawingLayout';
 import { SketchSelectionBar } from '@/components/sketch/SketchSelectionBar';
 import { SketchSurface } from '@/components/sketch/SketchSurface';
 import { SketchTools } from '@/components/sketch/SketchTools';
-import { useSketchEditor } from '@/components/sketch/useSketchEditor';
 import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
+import { useSketchEditor } from '@/hooks/sketch/useSketchEditor';
 
 import type { ScreenProps } from '../navigation/routes';
 

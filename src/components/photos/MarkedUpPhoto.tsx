@@ -1,10 +1,10 @@
 import { SvgDrawing } from '@/components/drawing/SvgDrawing';
 import type { Photo } from '@/domain/inspection';
+import { useMissingFile } from '@/hooks/useMissingFile';
 import { renderAnnotationsSvg } from '@/report/graphics/annotationsSvg';
 
 import { MissingPhoto } from './MissingPhoto';
 import { PhotoImage } from './PhotoImage';
-import { useMissingFile } from './useMissingFile';
 
 /** The image and its overlay both fit the parent around its center, so they stay aligned. */
 export function MarkedUpPhoto({ photo, isThumbnail }: { photo: Photo; isThumbnail?: boolean }) {

@@ -16,12 +16,12 @@ import type { Photo } from '@/domain/inspection';
 import { editPhoto } from '@/domain/photoEdits';
 import { formatCount } from '@/domain/text';
 import { useEditInspection, useInspectionSelector } from '@/hooks/useInspection';
+import { useMissingFile } from '@/hooks/useMissingFile';
 import { renderAnnotationsSvg } from '@/report/graphics/annotationsSvg';
 
 import { MarkupTools } from './MarkupTools';
 import { MissingPhoto } from './MissingPhoto';
 import { PhotoImage } from './PhotoImage';
-import { useMissingFile } from './useMissingFile';
 
 export function MarkupEditor({ photo }: { photo: Photo }) {
   const navigation = useNavigation();

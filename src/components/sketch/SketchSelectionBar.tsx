@@ -7,8 +7,7 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { sizes } from '@/constants/theme';
 import { describeElement, MAX_SKETCH_LABEL_LENGTH } from '@/domain/sketch';
-
-import type { SketchEditor } from './useSketchEditor';
+import type { SketchEditor } from '@/hooks/sketch/useSketchEditor';
 
 function getHint({ tool, state }: SketchEditor): string {
   if (tool === 'line') return 'Drag to draw a line, then type its distance.';

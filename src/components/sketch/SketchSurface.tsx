@@ -1,11 +1,10 @@
 import { DrawingSurface } from '@/components/drawing/DrawingSurface';
 import type { Point } from '@/domain/drawing';
 import { describeElement, describeSketch } from '@/domain/sketch';
+import { getSelectedElement } from '@/hooks/sketch/sketchStrokes';
+import type { SketchEditor } from '@/hooks/sketch/useSketchEditor';
 import { SKETCH_HEIGHT, SKETCH_WIDTH } from '@/report/graphics/sketchLayout';
 import { renderSketchSvg } from '@/report/graphics/sketchSvg';
-
-import { getSelectedElement } from './sketchStrokes';
-import type { SketchEditor } from './useSketchEditor';
 
 const MOVE_STEP = 0.05;
 

@@ -6,9 +6,8 @@ import { Row } from '@/components/ui/Row';
 import { diagramColors, sizes, spacing } from '@/constants/theme';
 import { SKETCH_SYMBOLS } from '@/domain/drawing';
 import { SKETCH_SYMBOL_NAMES } from '@/domain/sketch';
+import type { SketchEditor } from '@/hooks/sketch/useSketchEditor';
 import { renderSymbolSvg } from '@/report/graphics/sketchSymbols';
-
-import type { SketchEditor } from './useSketchEditor';
 
 export function SketchTools({ editor }: { editor: SketchEditor }) {
   return (

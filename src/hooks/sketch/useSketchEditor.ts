@@ -5,8 +5,8 @@ import { useDialogs } from '@/contexts/dialogContext';
 import type { Point, SketchElement, SketchSymbol } from '@/domain/drawing';
 import { editRecord } from '@/domain/inspectionEdits';
 import { createSymbol, MAX_SKETCH_ELEMENTS, moveElement, normalizeLabel } from '@/domain/sketch';
-import { useEditInspection, useInspectionSelector } from '@/hooks/useInspection';
 
+import { useEditInspection, useInspectionSelector } from '../useInspection';
 import {
   appendElement,
   applyStroke,
