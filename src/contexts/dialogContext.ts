@@ -1,11 +1,12 @@
 import type Ionicons from '@expo/vector-icons/Ionicons';
+import type { Tone } from '@/constants/theme';
 
 import { createRequiredContext } from './createRequiredContext';
 
 export interface DialogText {
   title: string;
   message: string;
-  tone?: 'info' | 'warning' | 'danger' | 'success';
+  tone?: Tone;
   /** Defaults to the tone's icon. */
   icon?: keyof typeof Ionicons.glyphMap;
 }

@@ -1,9 +1,8 @@
 import { Platform } from 'react-native';
 
 import { FREE_INSPECTION_LIMIT } from '@/constants/limits';
+import type { Tone } from '@/constants/theme';
 import type { UnlockResult } from '@/services/billing/billing';
-
-import type { Tone } from '../ui/tones';
 
 export const STORE_NAME = Platform.OS === 'android' ? 'Google Play' : 'the App Store';
 const STORE_ACCOUNT_NAME = Platform.OS === 'android' ? 'Google account' : 'Apple Account';

@@ -1,5 +1,5 @@
 import type { IconName } from '@/components/ui/Icon';
-import type { Tone } from '@/components/ui/tones';
+import type { Tone } from '@/constants/theme';
 import { formatDateTime } from '@/domain/dates';
 import { formatCount } from '@/domain/text';
 import type { SyncFailure } from '@/services/sync/syncError';

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
-import { radius, sizes, spacing } from '@/constants/theme';
+import { radius, sizes, spacing, type Tone } from '@/constants/theme';
 import { useLayout } from '@/hooks/useLayout';
 import { useTheme } from '@/hooks/useTheme';
 
 import { Icon, type IconName } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
-import { getToneColors, TONE_ICONS, type Tone } from './tones';
+import { getToneColors, TONE_ICONS } from './tones';
 import { Touchable } from './Touchable';
 
 interface BannerProps {

@@ -1,8 +1,6 @@
-import type { Theme } from '@/constants/theme';
+import type { Theme, Tone } from '@/constants/theme';
 
 import type { IconName } from './Icon';
-
-export type Tone = 'info' | 'warning' | 'danger' | 'success';
 
 export const TONE_ICONS: Record<Tone, IconName> = {
   info: 'information-circle-outline',
