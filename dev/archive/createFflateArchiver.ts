@@ -35,7 +35,8 @@ export function createFflateArchiver(files: FileStore): Archiver {
     async extractArchive(archivePath, outputDirectory, { onProgress }) {
       const contents = Object.entries(unzipSync(await readBytes(archivePath)));
       for (const [index, [name, bytes]] of contents.entries()) {
-        if (!name.endsWith('/')) await writeBytes(`${outputDirectory}/${name}`, bytes);
+        const path = name.replace(/\\/g, '/');
+        if (!path.endsWith('/')) await writeBytes(`${outputDirectory}/${path}`, bytes);
         onProgress((index + 1) / contents.length);
       }
     },

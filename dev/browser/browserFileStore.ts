@@ -26,6 +26,7 @@ export const browserFileStore: FileStore = {
     await deleteBlob(sourcePath);
   },
   deleteFile: deleteBlob,
+  deleteTemporaryFile: async (uri) => URL.revokeObjectURL(uri),
   async deleteDirectory(directory) {
     await Promise.all(listBlobPaths(directory).map(deleteBlob));
   },

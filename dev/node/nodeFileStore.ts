@@ -43,6 +43,7 @@ export function createNodeFileStore(rootDirectory: string): FileStore {
     moveFile: async (sourcePath, filePath) =>
       fs.rename(resolvePath(sourcePath), await prepareDestination(filePath)),
     deleteFile: (filePath) => fs.rm(resolvePath(filePath), { force: true }),
+    deleteTemporaryFile: (uri) => fs.rm(fileURLToPath(uri), { force: true }),
     deleteDirectory: (directory) => fs.rm(resolvePath(directory), { recursive: true, force: true }),
     async getFreeBytes() {
       const { bavail, bsize } = await fs.statfs(rootDirectory);

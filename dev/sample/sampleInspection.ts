@@ -7,8 +7,7 @@ import type { ChecklistItem, Inspection } from '@/domain/inspection';
 import { createInspection, editRecord } from '@/domain/inspectionEdits';
 import { addPercReading } from '@/domain/percReadings';
 import { addPhoto, editPhoto } from '@/domain/photoEdits';
-import type { Profile } from '@/domain/profile';
-import { createRecord } from '@/domain/record';
+import { createProfile, type Profile } from '@/domain/profile';
 import { setSignature } from '@/domain/signatures';
 
 export interface SampleInspectionOptions {
@@ -93,7 +92,7 @@ const PERC_READINGS = [
 ];
 
 export function createSampleProfile(): Profile {
-  return createRecord({
+  return createProfile({
     name: 'Dana Whitfield',
     company: 'Hill Country Septic Co.',
     licenseNumber: 'OS0000000',

@@ -2,9 +2,9 @@ import { z } from 'zod';
 
 import { codePackIdSchema, codePackSchema } from './codePack';
 import { hasNewerPackFormat } from './codePackUpdates';
-import { inspectionSchema } from './inspection';
+import { importedInspectionSchema } from './inspectionImport';
 import { profileSchema, savedNoteSchema } from './profile';
-import { isLiveRecord, timestampSchema } from './record';
+import { hasUniqueIds, isLiveRecord, timestampSchema } from './record';
 
 export const BACKUP_FORMAT = 'tankside-backup';
 export const BACKUP_FORMAT_VERSION = 1;
@@ -30,12 +30,7 @@ const backupSchema = z.object({
   savedNotes: z.array(savedNoteSchema),
   defaultCodePackId: codePackIdSchema,
   codePacks: z.array(codePackSchema),
-  inspections: z
-    .array(inspectionSchema)
-    .refine(
-      (inspections) => new Set(inspections.map(({ id }) => id)).size === inspections.length,
-      'ids must be unique',
-    ),
+  inspections: z.array(importedInspectionSchema).refine(hasUniqueIds, 'ids must be unique'),
 });
 
 /** The fields that every later version of the format keeps. */
@@ -62,7 +57,8 @@ function hasNewerFormat(json: unknown): boolean {
 export function parseBackup(text: string): Backup {
   let json: unknown;
   try {
-    json = JSON.parse(text);
+    // Windows editors add a byte order mark.
+    json = JSON.parse(text.replace(/^\uFEFF/, ''));
     return backupSchema.parse(json);
   } catch (cause) {
     const reason = hasNewerFormat(json) ? 'newerFormat' : 'invalid';

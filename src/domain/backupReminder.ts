@@ -1,3 +1,4 @@
+import { isFuture } from 'date-fns/isFuture';
 import { subDays } from 'date-fns/subDays';
 
 import type { InspectionSummary } from './inspectionSummary';
@@ -10,6 +11,8 @@ export function isBackupOverdue(
   lastBackupAt: string | null,
 ): boolean {
   const cutoff = subDays(Date.now(), BACKUP_REMINDER_DAYS).toISOString();
-  const isOverdue = (timestamp: string) => timestamp > (lastBackupAt ?? '') && timestamp <= cutoff;
+  // A time in the future comes from a wrong clock, and would silence the reminder until then.
+  const backedUpUntil = lastBackupAt !== null && !isFuture(lastBackupAt) ? lastBackupAt : '';
+  const isOverdue = (timestamp: string) => timestamp > backedUpUntil && timestamp <= cutoff;
   return summaries.some(({ createdAt, updatedAt }) => isOverdue(createdAt) || isOverdue(updatedAt));
 }

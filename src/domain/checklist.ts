@@ -11,8 +11,10 @@ export function isCustomItem(item: ChecklistItem): boolean {
 }
 
 /** The items that count and print: the current template's in its order, then the custom ones. */
-export function listApplicableItems({ details, items }: Inspection): ChecklistItem[] {
-  const liveItems = items.filter(isLiveRecord);
+export function listApplicableItems(inspection: Inspection): ChecklistItem[] {
+  const { details, items } = inspection;
+  // Deleting an item empties it, so an answer on a deleted item is one that the deletion missed.
+  const liveItems = items.filter((item) => isLiveRecord(item) || hasAnswer(inspection, item));
   const itemsByKey = new Map(liveItems.map((item) => [item.templateKey, item]));
   const customItems = liveItems
     .filter(isCustomItem)

@@ -15,12 +15,19 @@ import {
 import type { SystemType } from './systemType';
 
 export type ItemAnswer = Pick<ChecklistItem, 'status' | 'note' | 'value'>;
+type ItemWording = Pick<ChecklistItem, 'section' | 'label' | 'unit'>;
 
 const EMPTY_ANSWER: ItemAnswer = { status: 'unanswered', note: '', value: null };
 
 /** Two devices that add the same template item derive the same id. */
 export function getItemId(inspectionId: string, templateKey: string): string {
   return `${inspectionId}:${templateKey}`;
+}
+
+/** The result is 1 ms later than `item`, so that an answer given on another device outranks it. */
+function rewordItem(item: ChecklistItem, wording: ItemWording): ChecklistItem {
+  if (updateRecord<ChecklistItem>(item, wording) === item) return item;
+  return { ...item, ...wording, updatedAt: new Date(Date.parse(item.updatedAt) + 1).toISOString() };
 }
 
 /**
@@ -45,7 +52,7 @@ export function applyTemplate(
       ...EMPTY_ANSWER,
       ...UNEDITED_RECORD,
     };
-    itemsByKey.set(key, existingItem ? updateRecord(existingItem, wording) : newItem);
+    itemsByKey.set(key, existingItem ? rewordItem(existingItem, wording) : newItem);
   }
   const templateKeys = template.map((templateItem) => templateItem.key);
   return {

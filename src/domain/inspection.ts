@@ -121,11 +121,16 @@ export const inspectionSchema = z.object({
   perc: z.object({ isInReport: z.boolean(), ...recordFields }),
   verdict: z.object({ override: overrideSchema.nullable(), ...recordFields }),
   nextService: z.object({ date: calendarDateSchema.nullable(), ...recordFields }),
-  report: z.object({
+  /** The last report that was generated. */
+  report: z.object({ contentHash: z.string().nullable(), ...recordFields }),
+  /** The last report that was sent. */
+  delivery: z.object({
     contentHash: z.string().nullable(),
     sentAt: timestampSchema.nullable(),
     ...recordFields,
   }),
+  /** Its `updatedAt` is the time of the last restore from a backup, which undoes a deletion. */
+  restoration: z.object(recordFields),
   items: z.array(itemSchema),
   photos: z.array(photoSchema),
   percReadings: z.array(percReadingSchema),
@@ -162,6 +167,8 @@ export const SINGLE_RECORD_KEYS = [
   'verdict',
   'nextService',
   'report',
+  'delivery',
+  'restoration',
 ] as const;
 export const RECORD_LIST_KEYS = ['items', 'photos', 'percReadings', 'signatures'] as const;
 export type SingleRecordKey = (typeof SINGLE_RECORD_KEYS)[number];

@@ -54,7 +54,9 @@ export function createInspection(id: string, input: InspectionInput, pack: CodeP
     perc: { isInReport: true, ...UNEDITED_RECORD },
     verdict: { override: null, ...UNEDITED_RECORD },
     nextService: { date: null, ...UNEDITED_RECORD },
-    report: { contentHash: null, sentAt: null, ...UNEDITED_RECORD },
+    report: { contentHash: null, ...UNEDITED_RECORD },
+    delivery: { contentHash: null, sentAt: null, ...UNEDITED_RECORD },
+    restoration: UNEDITED_RECORD,
     items: [],
     photos: [],
     percReadings: [],
@@ -100,6 +102,18 @@ export function getLatestTimestamp(inspection: StoredInspection): string {
 
 export function createDeletionMarker(inspection: StoredInspection): DeletionMarker {
   return { id: inspection.id, deletedAt: createTimestamp(getLatestTimestamp(inspection)) };
+}
+
+/**
+ * Makes a backup's inspection later than `localCopy`, which may be a deletion marker. The other
+ * records keep their timestamps, so that the backup's content never replaces a newer edit.
+ */
+export function markRestored(
+  inspection: Inspection,
+  localCopy: StoredInspection | null,
+): Inspection {
+  const updatedAt = createTimestamp(getLatestTimestamp(localCopy ?? inspection));
+  return { ...inspection, restoration: { updatedAt, deletedAt: null } };
 }
 
 export function listImagePaths(inspection: StoredInspection): string[] {

@@ -26,15 +26,16 @@ export function computeReportHash(inspection: Inspection): string {
 }
 
 export function getInspectionStatus(inspection: Inspection): InspectionStatus {
-  const { contentHash, sentAt } = inspection.report;
-  if (contentHash === null || contentHash !== computeReportHash(inspection)) return 'draft';
-  return sentAt === null ? 'completed' : 'sent';
+  if (inspection.report.contentHash === null) return 'draft';
+  const contentHash = computeReportHash(inspection);
+  if (contentHash === inspection.delivery.contentHash) return 'sent';
+  return contentHash === inspection.report.contentHash ? 'completed' : 'draft';
 }
 
 /** `contentHash` is that of the content that was printed, which a later edit may have outdated. */
 export function markReportGenerated(inspection: Inspection, contentHash: string): Inspection {
   if (contentHash === inspection.report.contentHash) return inspection;
-  return editRecord(inspection, 'report', { contentHash, sentAt: null });
+  return editRecord(inspection, 'report', { contentHash });
 }
 
 /** `contentHash` defaults to that of the latest generated report. */
@@ -42,5 +43,5 @@ export function markReportSent(
   inspection: Inspection,
   contentHash = inspection.report.contentHash,
 ): Inspection {
-  return editRecord(inspection, 'report', { contentHash, sentAt: createTimestamp() });
+  return editRecord(inspection, 'delivery', { contentHash, sentAt: createTimestamp() });
 }

@@ -5,6 +5,7 @@ import { computeHash } from './hash';
 import { listRecords, type Inspection, type StoredInspection } from './inspection';
 import { getLatestTimestamp } from './inspectionEdits';
 import { getInspectionStatus, INSPECTION_STATUSES } from './inspectionStatus';
+import { UNEDITED_RECORD } from './record';
 import { computeOverallResult, countStatuses, OVERALL_RESULTS } from './result';
 import { systemTypeSchema } from './systemType';
 import { normalizeSearchText } from './text';
@@ -56,7 +57,8 @@ export function summarizeInspection(inspection: Inspection): InspectionSummary {
     date,
     nextServiceDate: inspection.nextService.date,
     createdAt,
-    updatedAt: getLatestTimestamp(inspection),
+    // A restore is not work that the backup reminder should count.
+    updatedAt: getLatestTimestamp({ ...inspection, restoration: UNEDITED_RECORD }),
     status: getInspectionStatus(inspection),
     result: computeOverallResult(inspection),
     counts: countStatuses(listApplicableItems(inspection)),

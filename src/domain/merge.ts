@@ -6,7 +6,7 @@ import {
   type StoredInspection,
 } from './inspection';
 import { getLatestTimestamp } from './inspectionEdits';
-import type { Profile, SavedNote } from './profile';
+import { PROFILE_FIELDS, type Profile, type SavedNote } from './profile';
 import { compareStrings, type SyncedRecord } from './record';
 
 // Every merge here is idempotent, is commutative apart from the order of list elements, and
@@ -56,8 +56,20 @@ export function mergeInspections(
   return order > 0 ? left : right;
 }
 
-export function mergeProfiles(left: Profile | null, right: Profile | null): Profile | null {
-  return left && right ? mergeRecords(left, right) : (left ?? right);
+/** The later value of each field wins. A tie goes to the greater JSON. */
+export function mergeProfiles(left: Profile, right: Profile): Profile {
+  return PROFILE_FIELDS.reduce((merged, field) => {
+    const getRank = (profile: Profile) =>
+      profile.fieldTimestamps[field] + JSON.stringify(profile[field]);
+    if (getRank(left) >= getRank(right)) return merged;
+    const timestamp = right.fieldTimestamps[field];
+    return {
+      ...merged,
+      [field]: right[field],
+      fieldTimestamps: { ...merged.fieldTimestamps, [field]: timestamp },
+      updatedAt: timestamp > merged.updatedAt ? timestamp : merged.updatedAt,
+    };
+  }, left);
 }
 
 export function mergeSavedNotes(left: SavedNote[], right: SavedNote[]): SavedNote[] {

@@ -62,6 +62,10 @@ export function isLiveRecord(record: SyncedRecord): boolean {
   return record.deletedAt === null;
 }
 
+export function hasUniqueIds(records: { id: string }[]): boolean {
+  return new Set(records.map(({ id }) => id)).size === records.length;
+}
+
 /** Orders by code unit. Unlike `localeCompare`, every device gets the same result. */
 export function compareStrings(left: string, right: string): number {
   if (left === right) return 0;

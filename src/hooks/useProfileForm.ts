@@ -6,7 +6,7 @@ import { useServices, useStores } from '@/contexts/appContexts';
 import { useDialogs } from '@/contexts/dialogContext';
 import { PROFILE_DIRECTORY } from '@/domain/filePaths';
 import { profileFormSchema, type ProfileFormValues } from '@/domain/forms';
-import { createRecord, updateRecord } from '@/domain/record';
+import { createProfile, editProfile } from '@/domain/profile';
 
 interface ProfileForm {
   form: UseFormReturn<ProfileFormValues>;
@@ -54,9 +54,7 @@ export function useProfileForm(): ProfileForm {
     }
     const fields = { ...textFields, logoPath };
     const current = profile.getState();
-    profile.setValue(
-      current ? updateRecord(current, fields) : createRecord({ ...fields, signaturePath: null }),
-    );
+    profile.setValue(current ? editProfile(current, fields) : createProfile(fields));
     return true;
   }
 

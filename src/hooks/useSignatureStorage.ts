@@ -1,7 +1,7 @@
 import { useServices, useStores } from '@/contexts/appContexts';
 import { getInspectionDirectory, PROFILE_DIRECTORY } from '@/domain/filePaths';
 import type { Signer } from '@/domain/inspection';
-import { updateRecord } from '@/domain/record';
+import { editProfile } from '@/domain/profile';
 import { setSignature } from '@/domain/signatures';
 
 export const SIGNATURE_FAILURE = {
@@ -37,7 +37,7 @@ export function useSignatureStorage(): SignatureStorage {
     async setSavedSignature(pngBase64) {
       const signaturePath = pngBase64 && (await writePng(PROFILE_DIRECTORY, pngBase64));
       const current = profile.getState();
-      if (current) profile.setValue(updateRecord(current, { signaturePath }));
+      if (current) profile.setValue(editProfile(current, { signaturePath }));
     },
   };
 }

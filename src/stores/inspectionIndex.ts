@@ -28,6 +28,8 @@ export interface InspectionIndex {
   /** Call before writing `inspection`, so that the next launch repairs an entry left stale. */
   markStale(inspection: StoredInspection): void;
   markUnreadable(id: string): void;
+  /** Call after every successful read, since the failure of an earlier one may have been transient. */
+  markReadable(inspection: StoredInspection): void;
   /** Updates `state` at once, then stores the entries that changed. */
   saveIndex(): Promise<void>;
 }
@@ -51,10 +53,18 @@ async function readEntries(storage: Storage, keys: RecordKeys, ids: string[]) {
   return new Map(entries.filter(({ id }) => storedIds.has(id)).map((entry) => [entry.id, entry]));
 }
 
+async function readStaleIds(storage: Storage, keys: RecordKeys, ids: string[]) {
+  const stored = await storage.readValue(keys.staleIndexIds, z.array(z.string()));
+  if (stored.status === 'invalid') return new Set(ids);
+  return new Set(stored.status === 'valid' ? stored.value : []);
+}
+
+/** `onRepair` gets each inspection whose entry was stale or missing, as after termination. */
 export async function loadInspectionIndex(
   storage: Storage,
   keys: RecordKeys,
   storedIds: string[],
+  onRepair?: (inspection: StoredInspection) => void,
 ): Promise<InspectionIndex> {
   const entriesById = await readEntries(storage, keys, storedIds);
   const state = createStore<InspectionIndexState>(() => ({
@@ -64,7 +74,8 @@ export async function loadInspectionIndex(
   }));
   const changedInspections = new Map<string, StoredInspection>();
   const changedShardNames = new Set<string>();
-  let staleIds = new Set<string>();
+  const staleIds = await readStaleIds(storage, keys, storedIds);
+  let saveCount = 0;
 
   function setEntry(inspection: StoredInspection): void {
     entriesById.set(inspection.id, createIndexEntry(inspection));
@@ -90,22 +101,29 @@ export async function loadInspectionIndex(
       storage.queueWrite(keys.indexShardPrefix + name, shard);
     }
     changedShardNames.clear();
-    if (!(await storage.flushWrites())) return;
-    staleIds = new Set(changedInspections.keys());
+    saveCount += 1;
+    const saveNumber = saveCount;
+    // The shards of a save that started meanwhile may not be stored yet. That save clears the ids.
+    if (!(await storage.flushWrites()) || saveNumber !== saveCount) return;
+    const { unreadableIds } = state.getState();
+    for (const id of staleIds) {
+      if (!changedInspections.has(id) && !unreadableIds.includes(id)) staleIds.delete(id);
+    }
     storage.queueWrite(keys.staleIndexIds, Array.from(staleIds));
   }
 
   async function repairEntries(): Promise<void> {
-    const stored = await storage.readValue(keys.staleIndexIds, z.array(z.string()));
-    const idsLeftStale = new Set(stored.status === 'valid' ? stored.value : []);
-    const needsRepair = (id: string) =>
-      stored.status === 'invalid' || idsLeftStale.has(id) || !entriesById.has(id);
+    const needsRepair = (id: string) => staleIds.has(id) || !entriesById.has(id);
     for (const id of storedIds.filter(needsRepair)) {
       const result = await storage
         .readValue(keys.inspectionPrefix + id, storedInspectionSchema)
         .catch(() => null);
-      if (result?.status === 'valid') setEntry(result.value);
-      else markUnreadable(id);
+      if (result?.status === 'valid') {
+        setEntry(result.value);
+        onRepair?.(result.value);
+      } else {
+        markUnreadable(id);
+      }
     }
   }
 
@@ -116,6 +134,14 @@ export async function loadInspectionIndex(
   return {
     state,
     markUnreadable,
+    markReadable(inspection) {
+      const { unreadableIds } = state.getState();
+      if (!unreadableIds.includes(inspection.id)) return;
+      state.setState({ unreadableIds: unreadableIds.filter((id) => id !== inspection.id) });
+      setEntry(inspection);
+      publishEntries();
+      void writeChangedShards();
+    },
     markStale(inspection) {
       changedInspections.set(inspection.id, inspection);
       if (staleIds.has(inspection.id)) return;

@@ -1,6 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { getInspectionDirectory, getReportDirectory } from '@/domain/filePaths';
 import {
   storedInspectionSchema,
   type Inspection,
@@ -9,10 +8,10 @@ import {
 import { createDeletionMarker, listImagePaths } from '@/domain/inspectionEdits';
 import type { FileStore } from '@/services/files/fileStore';
 
+import { deleteInspectionFiles, queueImageCleanup } from './fileCleanup';
 import type { InspectionIndex } from './inspectionIndex';
 import type { RecordKeys } from './persistence/recordKeys';
 import type { Storage } from './persistence/storage';
-import { queueImageCleanup } from './queueImageCleanup';
 
 export type InspectionEdit = (inspection: Inspection) => Inspection;
 
@@ -62,7 +61,10 @@ export function createInspectionStore({
     const result = await storage
       .readValue(keys.inspectionPrefix + id, storedInspectionSchema)
       .catch((cause: unknown) => ({ status: 'invalid' as const, cause }));
-    if (result.status === 'valid') return result.value;
+    if (result.status === 'valid') {
+      index.markReadable(result.value);
+      return result.value;
+    }
     if (result.status === 'missing') return null;
     index.markUnreadable(id);
     throw new UnreadableInspectionError(id, { cause: result });
@@ -86,8 +88,7 @@ export function createInspectionStore({
     if (next.deletedAt === null) {
       queueImageCleanup(storage, files, listImagePaths(previous), listImagePaths(next));
     } else {
-      storage.queueCleanup(() => files.deleteDirectory(getInspectionDirectory(next.id)));
-      storage.queueCleanup(() => files.deleteDirectory(getReportDirectory(next.id)));
+      storage.queueCleanup(() => deleteInspectionFiles(files, next.id));
     }
   }
 

@@ -17,12 +17,12 @@ import {
   type CodePackStore,
 } from './codePackStore';
 import { loadEntitlementStore, type EntitlementStore } from './entitlementStore';
+import { queueImageCleanup, resumeFileCleanup } from './fileCleanup';
 import { loadInspectionIndex, type InspectionIndex } from './inspectionIndex';
 import { createInspectionStore, type InspectionStore } from './inspectionStore';
 import { loadPersistedValue, type PersistedValue } from './persistence/persistedValue';
 import { loadRecordKeys, type RecordKeys } from './persistence/recordKeys';
 import { createStorage, type Storage } from './persistence/storage';
-import { queueImageCleanup } from './queueImageCleanup';
 import { loadSyncController, type SyncController } from './sync/syncController';
 
 const settingsSchema = z.object({
@@ -52,6 +52,8 @@ export interface AppStores {
   settings: PersistedValue<Settings>;
   /** The item whose camera is open, for when Android terminates the app behind it. */
   photoTarget: PersistedValue<PhotoTarget | null>;
+  /** Imports outlive their screen, so a restore waits for them. */
+  runningPhotoImports: Set<Promise<unknown>>;
 }
 
 /** Rejects when storage cannot be read, so that the app never starts on empty state by mistake. */
@@ -70,7 +72,9 @@ export async function loadAppStores({
     storedKeys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
 
   const [index, codePacks, profile, savedNotes, settings, photoTarget] = await Promise.all([
-    loadInspectionIndex(storage, keys, listKeySuffixes(keys.inspectionPrefix)),
+    loadInspectionIndex(storage, keys, listKeySuffixes(keys.inspectionPrefix), (inspection) =>
+      resumeFileCleanup(storage, files, inspection),
+    ),
     loadCodePackStore(storage, listKeySuffixes(CODE_PACK_KEY_PREFIX)),
     loadPersistedValue(storage, {
       key: keys.profile,
@@ -113,5 +117,6 @@ export async function loadAppStores({
     entitlement: await loadEntitlementStore(storage),
     settings,
     photoTarget,
+    runningPhotoImports: new Set(),
   };
 }

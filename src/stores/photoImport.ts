@@ -6,7 +6,10 @@ import type { Services } from '@/services/services';
 import type { AppStores, PhotoTarget } from './loadAppStores';
 
 type ImportServices = Pick<Services, 'files' | 'images' | 'createId'>;
-type ImportStores = Pick<AppStores, 'inspections' | 'photoTarget'>;
+type ImportStores = Pick<
+  AppStores,
+  'storage' | 'inspections' | 'photoTarget' | 'runningPhotoImports'
+>;
 
 async function importPhoto(
   { files, images, createId }: ImportServices,
@@ -21,18 +24,19 @@ async function importPhoto(
   await inspections.editInspection(inspectionId, (inspection) =>
     addPhoto(inspection, { id, itemId, filePath, width, height }),
   );
+  // The inspection may have been deleted, with its directory, before the file was written.
+  if ((await inspections.readInspection(inspectionId))?.deletedAt !== null) {
+    await files.deleteFile(filePath);
+  }
 }
 
-/**
- * Adds `target.uris` to the item, and resolves with those that failed. The stored target lists
- * what is left to do, so that an import cut short by termination resumes at the next launch.
- */
-export async function importPhotos(
+/** The stored target lists what is left to do, so that the next launch can resume the import. */
+async function importEachPhoto(
   services: ImportServices,
   stores: ImportStores,
   target: PhotoTarget,
 ): Promise<string[]> {
-  const { photoTarget } = stores;
+  const { photoTarget, storage } = stores;
   const failedUris: string[] = [];
   // Another item may have opened the camera meanwhile, and its target must stay.
   const storeRemainingUris = (uris: string[]) => {
@@ -44,5 +48,20 @@ export async function importPhotos(
     await importPhoto(services, stores, target, uri).catch(() => failedUris.push(uri));
   }
   storeRemainingUris([]);
+  // The picker's full-size copies would otherwise outlast the inspection in the cache.
+  for (const uri of target.uris.filter((each) => !failedUris.includes(each))) {
+    storage.queueCleanup(() => services.files.deleteTemporaryFile(uri));
+  }
   return failedUris;
+}
+
+/** Adds `target.uris` to the item, and resolves with those that failed. */
+export function importPhotos(
+  services: ImportServices,
+  stores: ImportStores,
+  target: PhotoTarget,
+): Promise<string[]> {
+  const photoImport = importEachPhoto(services, stores, target);
+  stores.runningPhotoImports.add(photoImport);
+  return photoImport.finally(() => stores.runningPhotoImports.delete(photoImport));
 }

@@ -1,11 +1,13 @@
 import { listApplicableItems, listOrphanedItems } from '@/domain/checklist';
-import { editRecord, listImagePaths } from '@/domain/inspectionEdits';
+import { editRecord, getLatestTimestamp, listImagePaths } from '@/domain/inspectionEdits';
 import {
   computeReportHash,
   getInspectionStatus,
   markReportGenerated,
   markReportSent,
 } from '@/domain/inspectionStatus';
+import { deletePhoto } from '@/domain/photoEdits';
+import { editProfile } from '@/domain/profile';
 import { createRecord } from '@/domain/record';
 import { ENTITLEMENT_KEY, FREE_USE_COUNT_KEY } from '@/stores/entitlementStore';
 
@@ -34,7 +36,8 @@ const localOnly = attachPhoto(buildInspection({ address: 'Local only' }));
 const [photoPath] = listImagePaths(backedUp);
 
 const readInspection = ({ stores }, id = backedUp.id) => stores.inspections.readInspection(id);
-const listStoredTexts = ({ services }) => [...services.keyValueStore.values.values()];
+const listStoredTexts = ({ services }) =>
+  [...services.keyValueStore.values.values(), ...services.files.contents.values()].map(String);
 const createSavedNote = (id) =>
   createRecord({ id, templateKey: 'tank.lid', text: id, createdAt: new Date().toISOString() });
 
@@ -51,6 +54,13 @@ describe.each(['merge', 'replace'])('%s', (mode) => {
     expect([...listApplicableItems(restored), ...listOrphanedItems(restored)]).toEqual(
       backedUp.items,
     );
+  });
+
+  test('a restore is not a change that the backup reminder counts', async () => {
+    const device = await createDevice();
+    await restoreZip(device, await buildBackupZip({ inspections: [backedUp] }), mode);
+    const [summary] = device.stores.index.state.getState().summaries;
+    expect(summary.updatedAt).toBe(getLatestTimestamp(backedUp));
   });
 
   test('Completed and Sent inspections keep their status', async () => {
@@ -109,6 +119,15 @@ describe.each(['merge', 'replace'])('%s', (mode) => {
     expect(listStoredTexts(device)).toContain('damaged bytes');
   });
 
+  test('deleting the restored inspection also deletes the unreadable bytes', async () => {
+    const device = await createDevice({ inspections: [backedUp] });
+    const zip = await backUpDevice(device);
+    await damageValue(device, device.stores.keys.inspectionPrefix + backedUp.id);
+    await restoreZip(device, zip, mode);
+    await device.stores.inspections.deleteInspection(backedUp.id);
+    expect(listStoredTexts(device)).not.toContain('damaged bytes');
+  });
+
   test('the backup’s profile opens in place of an unreadable one, whose bytes stay', async () => {
     const device = await createDevice();
     await damageValue(device, device.stores.keys.profile);
@@ -155,6 +174,28 @@ describe('merge', () => {
     expect([findItem(merged).status, merged.siteNotes.text]).toEqual(['fail', 'Gate code 1234']);
   });
 
+  test('leaves no file for a photo that was deleted since the backup', async () => {
+    const local = deletePhoto(backedUp, backedUp.photos[0].id);
+    const device = await createDevice({ inspections: [local] });
+    await restoreZip(device, await buildBackupZip({ inspections: [backedUp] }), 'merge');
+    expect([...device.services.files.contents.keys()]).toEqual([]);
+  });
+
+  test('fills the fields that a new device’s later profile left blank', async () => {
+    const zip = await buildBackupZip({ profile: buildProfile({ phone: '512-555-0100' }) });
+    const device = await createDevice({ profile: buildProfile() });
+    await restoreZip(device, zip, 'merge');
+    expect(device.stores.profile.getState().phone).toBe('512-555-0100');
+  });
+
+  test('takes nothing from another inspector’s profile', async () => {
+    const colleague = { name: 'Colleague', licenseNumber: 'OS1', signaturePath: 'profile/a.png' };
+    const device = await createDevice();
+    const profile = device.stores.profile.getState();
+    await restoreZip(device, await buildBackupZip({ profile: buildProfile(colleague) }), 'merge');
+    expect(device.stores.profile.getState()).toEqual(profile);
+  });
+
   test('keeps the saved notes of both sides', async () => {
     const [source, device] = [await createDevice(), await createDevice()];
     source.stores.savedNotes.setValue([createSavedNote('backed-up')]);
@@ -181,7 +222,7 @@ describe('replace', () => {
 
   test('takes the backup’s profile over a newer one', async () => {
     const zip = await buildBackupZip();
-    const profile = { ...buildProfile({ name: 'Newer' }), updatedAt: '2099-01-01T00:00:00.000Z' };
+    const profile = editProfile(buildProfile(), { name: 'Newer' });
     const device = await createDevice({ profile });
     await restoreZip(device, zip, 'replace');
     expect(device.stores.profile.getState().name).toBe('Sample Inspector');

@@ -3,7 +3,8 @@ import { editRecord, listImagePaths } from '@/domain/inspectionEdits';
 import { backUpDevice, createDevice, listAddresses, restoreZip } from '../support/backups';
 import { attachPhoto, buildInspection } from '../support/builders';
 
-const HOUR_MS = 60 * 60 * 1000;
+const MINUTE_MS = 60 * 1000;
+const HOUR_MS = 60 * MINUTE_MS;
 
 let inspection;
 let phone;
@@ -18,6 +19,10 @@ async function syncDevices(...devices) {
 }
 
 const advanceClock = (milliseconds) => jest.setSystemTime(Date.now() + milliseconds);
+const editAddress = ({ stores }, address) =>
+  stores.inspections.editInspection(inspection.id, (current) =>
+    editRecord(current, 'details', { address }),
+  );
 const isSyncEnabled = ({ stores }) => stores.sync.state.getState().isEnabled;
 
 beforeEach(async () => {
@@ -49,11 +54,10 @@ describe.each(['merge', 'replace'])('%s', (mode) => {
     }
   });
 
-  test('an unpulled deletion from a device whose clock is an hour ahead does not apply', async () => {
-    advanceClock(HOUR_MS);
+  test('an earlier deletion that has not been pulled does not apply', async () => {
     await tablet.stores.inspections.deleteInspection(inspection.id);
     await syncDevices(tablet);
-    advanceClock(-HOUR_MS);
+    advanceClock(MINUTE_MS);
     await restoreAndSync();
     expect([listAddresses(phone), listAddresses(tablet)]).toEqual([['Restored'], ['Restored']]);
   });
@@ -68,9 +72,7 @@ describe.each(['merge', 'replace'])('%s', (mode) => {
   });
 
   test('another device’s newer edits beat the restored fields', async () => {
-    await tablet.stores.inspections.editInspection(inspection.id, (current) =>
-      editRecord(current, 'details', { address: 'Edited on the tablet' }),
-    );
+    await editAddress(tablet, 'Edited on the tablet');
     advanceClock(HOUR_MS);
     await phone.stores.inspections.deleteInspection(inspection.id);
     await restoreAndSync();
@@ -82,6 +84,40 @@ describe.each(['merge', 'replace'])('%s', (mode) => {
     await tablet.stores.inspections.deleteInspection(inspection.id);
     await syncDevices(tablet, phone);
     expect(listAddresses(phone)).toEqual([]);
+  });
+
+  test('a deletion a minute later applies, on a device that has not pulled the restore', async () => {
+    await restoreZip(phone, zip, mode);
+    advanceClock(MINUTE_MS);
+    await tablet.stores.inspections.deleteInspection(inspection.id);
+    await syncDevices(phone, tablet, phone);
+    expect([listAddresses(phone), listAddresses(tablet)]).toEqual([[], []]);
+  });
+
+  test('a deletion right after the restore does not discard another device’s later edit', async () => {
+    await restoreZip(phone, zip, mode);
+    await phone.stores.inspections.deleteInspection(inspection.id);
+    advanceClock(MINUTE_MS);
+    await editAddress(tablet, 'Edited on the tablet');
+    await syncDevices(phone, tablet, phone);
+    expect(listAddresses(phone)).toEqual(['Edited on the tablet']);
+  });
+
+  test('a later deletion leaves none of the client’s details in the cloud', async () => {
+    await restoreAndSync();
+    await phone.stores.inspections.deleteInspection(inspection.id);
+    await syncDevices(phone, tablet);
+    const { contents } = phone.services.cloudSync.connection.account;
+    expect(Array.from(contents.values()).join()).not.toContain(inspection.details.clientName);
+  });
+
+  test('an unreadable inspection regains the edits that only the cloud holds', async () => {
+    await editAddress(phone, 'Edited after the backup');
+    await syncDevices(phone);
+    const key = phone.stores.keys.inspectionPrefix + inspection.id;
+    await phone.services.keyValueStore.setItem(key, 'damaged bytes');
+    await restoreAndSync();
+    expect(listAddresses(phone)).toEqual(['Edited after the backup']);
   });
 });
 

@@ -10,6 +10,7 @@ import {
   editZipEntries,
   extractZip,
   massachusettsPack,
+  readBackupJson,
   restoreZip,
   snapshotStorage,
 } from '../support/backups';
@@ -46,6 +47,10 @@ test.each([
   ['an entry with an absolute path', setEntry('/outside.jpg', 'x')],
   ['a photo record in a parent directory', setPhotoPath('inspections/../../outside.jpg')],
   ['a photo record with a URI', setPhotoPath('file:///outside.jpg')],
+  ['a photo record with another inspection’s file', setPhotoPath('inspections/other/photo.jpg')],
+  ['a photo record with the profile’s file', setPhotoPath('profile/logo.png')],
+  ['a logo with an inspection’s file', editJson((json) => (json.profile.logoPath = photoPath))],
+  ['a repeated item', editJson(({ inspections: [{ items }] }) => items.push(items[0]))],
   ['a logo in a parent directory', editJson((json) => (json.profile.logoPath = '../logo.png'))],
   ['an inspection id with a path', editJson((json) => (json.inspections[0].id = '../profile'))],
 ])('%s is invalid and changes nothing', async (_name, createBytes) => {
@@ -90,6 +95,26 @@ test('a photo that the zip lacks is counted', async () => {
   const incompleteZip = editZipEntries(zip, (entries) => delete entries[photoPath]);
   const { summary } = await extractZip(device, incompleteZip);
   expect(summary.missingImages).toEqual([{ kind: 'photo', path: photoPath }]);
+});
+
+test('an empty photo entry counts as missing', async () => {
+  const { summary } = await extractZip(device, setEntry(photoPath, '')());
+  expect(summary.missingImages).toEqual([{ kind: 'photo', path: photoPath }]);
+});
+
+test('JSON that a Windows editor saved with a BOM and CRLF is valid', async () => {
+  const text = JSON.stringify(readBackupJson(zip), null, 2).replaceAll('\n', '\r\n');
+  const { backup } = await extractZip(device, setEntry('backup.json', `\uFEFF${text}`)());
+  expect(backup.inspections).toEqual([inspection]);
+});
+
+test.each([
+  ['PowerShell', (name) => `My backup/${name}`.replaceAll('/', '\\')],
+  ['zip -r', (name) => `My backup/${name}`],
+])('a backup that %s zipped again has all of its photos', async (_name, renameEntry) => {
+  const entries = Object.entries(unzipSync(zip)).map(([name, bytes]) => [renameEntry(name), bytes]);
+  const { summary } = await extractZip(device, zipSync(Object.fromEntries(entries)));
+  expect(summary.images).toHaveLength(2);
 });
 
 test('a backup that macOS unzipped and zipped again restores with its photos', async () => {

@@ -33,6 +33,11 @@ test('generating after an edit gives Completed, not Sent', () => {
   expect(getInspectionStatus(generateReport(answerItem(sent, { note: 'x' })))).toBe('completed');
 });
 
+test('undoing an edit gives Sent again, since the content is what the client received', () => {
+  const undone = answerItem(answerItem(sent, { status: 'fail' }), { status: 'pass' });
+  expect(getInspectionStatus(undone)).toBe('sent');
+});
+
 test('storing and reading an inspection keeps its status', () => {
   expect(getInspectionStatus(inspectionSchema.parse(JSON.parse(JSON.stringify(sent))))).toBe(
     'sent',

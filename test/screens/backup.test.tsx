@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { rejectOnAbort } from '@/services/report/abort';
+import { rejectOnAbort } from '@/services/abort';
 
 import { attachPhoto, buildInspection, seedRecords } from '../support/builders';
 import { createTestServices } from '../support/createTestServices';

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { createRegistry, REGISTRY_TIMEOUT_MS } from '@/services/registry/createRegistry';
-import { rejectOnAbort } from '@/services/report/abort';
+import { rejectOnAbort } from '@/services/abort';
 
 import { massachusettsPack } from '../support/backups';
 import { buildInspection, genericPack, texasPack } from '../support/builders';
@@ -89,6 +89,17 @@ test('a downloaded pack is installed on the next launch', async () => {
   await launchApp(services);
   await pressTab('Settings');
   expect(screen.getByText('Generic, Texas, Massachusetts')).toBeOnTheScreen();
+});
+
+test('Reference shows the notice of a downloaded pack', async () => {
+  await renderCodePacks();
+  await pressButton('Check for updates');
+  await pressButton('Download Massachusetts');
+  await pressButton('Back');
+  await pressTab('Reference');
+  await pressButton('Code pack, Generic');
+  await pressButton('Massachusetts 2027.1');
+  expect(screen.getByText(massachusettsPack.notice)).toBeOnTheScreen();
 });
 
 test('an update does not change an inspection written under the older version', async () => {

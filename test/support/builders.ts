@@ -6,7 +6,7 @@ import { codePackSchema } from '@/domain/codePack';
 import { getInspectionDirectory } from '@/domain/filePaths';
 import { createInspection, listImagePaths } from '@/domain/inspectionEdits';
 import { addPhoto } from '@/domain/photoEdits';
-import { createRecord } from '@/domain/record';
+import { createProfile } from '@/domain/profile';
 import { setSignature } from '@/domain/signatures';
 import { loadAppStores } from '@/stores/loadAppStores';
 
@@ -20,7 +20,7 @@ export const BAFFLE_KEY = 'tank.outlet-baffle';
 export const BAFFLE_LABEL = 'Outlet baffle in place and sound';
 
 export function buildProfile(fields = {}) {
-  return createRecord({
+  return createProfile({
     name: 'Sample Inspector',
     company: 'Sample Septic Co.',
     licenseNumber: 'OS0000000',

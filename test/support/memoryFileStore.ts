@@ -34,6 +34,7 @@ export function createMemoryFileStore(contents = new Map<string, Buffer>()) {
     moveFile,
     copyFile: async (source: string, path: string) => void contents.set(path, readBytes(source)),
     deleteFile: async (path: string) => void contents.delete(path),
+    deleteTemporaryFile: async (uri: string) => void contents.delete(uri),
     deleteDirectory: async (directory: string) =>
       listPaths(directory).forEach((path) => contents.delete(path)),
     getFreeBytes: async () => 64e9,

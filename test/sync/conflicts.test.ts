@@ -1,7 +1,7 @@
 import { listApplicableItems } from '@/domain/checklist';
 import { applyTemplate } from '@/domain/checklistEdits';
 import { editRecord } from '@/domain/inspectionEdits';
-import { updateRecord } from '@/domain/record';
+import { editProfile } from '@/domain/profile';
 
 import {
   answerItem,
@@ -147,7 +147,7 @@ describe('a first profile typed on a new tablet', () => {
   test('can remove the logo from both devices afterwards', async () => {
     await tablet.enableSync();
     const { profile } = tablet.stores;
-    profile.setValue(updateRecord(profile.getState(), { logoPath: null }));
+    profile.setValue(editProfile(profile.getState(), { logoPath: null }));
     await syncInTurn(tablet, phone);
     expect(phone.stores.profile.getState().logoPath).toBeNull();
   });

@@ -1,8 +1,7 @@
 import * as fc from 'fast-check';
 
 import { listImagePaths } from '@/domain/inspectionEdits';
-import { listProfileImagePaths } from '@/domain/profile';
-import { updateRecord } from '@/domain/record';
+import { editProfile, listProfileImagePaths } from '@/domain/profile';
 
 import { buildInspection, buildProfile } from '../support/builders';
 import { createCloudAccount } from '../support/simulatedCloud';
@@ -89,7 +88,7 @@ const EDIT_ACTIONS = {
   async editProfile({ stores: { profile }, files }, input) {
     const changes = PROFILE_EDITS[input.name](input);
     if (changes.signaturePath) await files.writeText(changes.signaturePath, changes.signaturePath);
-    profile.setValue(updateRecord(profile.getState(), changes));
+    profile.setValue(editProfile(profile.getState(), changes));
   },
   async editSavedNotes({ stores: { savedNotes } }, input) {
     savedNotes.setValue(SAVED_NOTE_EDITS[input.name](savedNotes.getState(), input));

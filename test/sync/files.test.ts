@@ -112,6 +112,16 @@ describe('a deletion', () => {
   });
 });
 
+test('an image deleted while the clock was years ahead leaves the cloud', async () => {
+  const { account, phone, id } = await createPairWithPhoto();
+  shiftClock(1000 * PAST_RETENTION_MS);
+  await phone.deleteInspection(id);
+  await phone.syncNow();
+  shiftClock(-999 * PAST_RETENTION_MS);
+  await phone.syncNow();
+  expect(listCloudPaths(account, IMAGE_PATTERN)).toEqual([]);
+});
+
 describe('an edit that is later than a deletion', () => {
   test('brings back a photo that only the cloud still holds', async () => {
     const { phone, tablet, id, photo } = await createPairWithDelayedPhoto();

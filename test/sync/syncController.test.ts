@@ -136,10 +136,13 @@ describe.each([
   });
 });
 
-test('a record whose image path leaves the documents directory is skipped', async () => {
+test.each([
+  ['leaves the documents directory', '../outside.jpg'],
+  ['names another inspection’s file', 'inspections/other/photo.jpg'],
+])('a record whose image path %s is skipped', async (_name, filePath) => {
   const { account, tablet } = await createSyncedPair();
   const inspection = attachPhoto(buildInspection());
-  inspection.photos[0].filePath = '../outside.jpg';
+  inspection.photos[0].filePath = filePath;
   const text = JSON.stringify({ formatVersion: 1, record: { kind: 'inspection', inspection } });
   account.contents.set(`inspection_${inspection.id}.other.1.json`, Buffer.from(text));
   await tablet.syncNow();

@@ -68,7 +68,7 @@ describe.each([
   test.each([
     ['an inspection', toRecord(buildInspection({ clientName: 'Peña "🚽"\n' }))],
     ['a deletion marker', toRecord(createDeletionMarker(buildInspection()))],
-    ['a profile', { kind: 'profile', profile: buildProfile(), originIds: ['phone'] }],
+    ['a profile', { kind: 'profile', profile: buildProfile() }],
     ['a code pack', { kind: 'codePack', codePack: texasPack }],
     [
       'saved notes',

@@ -2,8 +2,8 @@ import { BackupError, parseBackup, type Backup } from '@/domain/backup';
 import { BACKUP_JSON_NAME, sumEntrySizes, validateBackupEntries } from '@/domain/backupEntries';
 import { summarizeBackup, type BackupSummary } from '@/domain/backupSummary';
 
+import { throwIfAborted } from '../abort';
 import type { TaskOptions } from '../archive/archiver';
-import { throwIfAborted } from '../report/abort';
 import { measureImages } from './measureImages';
 import {
   requireFreeSpace,
@@ -39,7 +39,12 @@ export function extractBackupFile(
     const outputDirectory = `${stagingDirectory}/contents`;
     await files.importFile(uri, archivePath);
 
-    const entries = await archiver.listEntries(archivePath).catch(rethrowArchiveError);
+    const listedEntries = await archiver.listEntries(archivePath).catch(rethrowArchiveError);
+    // PowerShell writes backslashes, which extraction treats as separators.
+    const entries = listedEntries.map(({ path, size }) => ({
+      path: path.replace(/\\/g, '/'),
+      size,
+    }));
     const jsonEntry = validateBackupEntries(entries);
     // The records take their size a second time when they enter the key-value store.
     await requireFreeSpace(files, sumEntrySizes(entries) + jsonEntry.size);

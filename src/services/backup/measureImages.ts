@@ -3,7 +3,7 @@ import type { ArchiveEntry } from '@/domain/backupEntries';
 
 import type { FileStore } from '../files/fileStore';
 
-/** Lists those of the backup's images that have a file at `pathPrefix` plus their path. */
+/** Lists those of the backup's images that have a non-empty file at `pathPrefix` plus their path. */
 export async function measureImages(
   files: FileStore,
   backup: Backup,
@@ -12,7 +12,7 @@ export async function measureImages(
   const entries: ArchiveEntry[] = [];
   for (const { path } of listBackupImages(backup)) {
     const size = await files.getFileSize(pathPrefix + path);
-    if (size !== null) entries.push({ path, size });
+    if (size) entries.push({ path, size });
   }
   return entries;
 }

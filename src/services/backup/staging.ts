@@ -1,8 +1,8 @@
 import { BackupError } from '@/domain/backup';
 
+import { throwIfAborted } from '../abort';
 import type { TaskOptions } from '../archive/archiver';
 import type { FileStore } from '../files/fileStore';
-import { throwIfAborted } from '../report/abort';
 import type { Services } from '../services';
 
 /** Holds only temporary files. Each launch deletes it. */

@@ -70,6 +70,10 @@ export const deviceFileStore: FileStore = {
     deleteIfExists(getFile(path));
   },
 
+  async deleteTemporaryFile(uri) {
+    deleteIfExists(new File(uri));
+  },
+
   async deleteDirectory(directoryPath) {
     deleteIfExists(getDirectory(directoryPath));
   },

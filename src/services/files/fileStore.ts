@@ -18,6 +18,8 @@ export interface FileStore {
   copyFile(sourcePath: string, path: string): Promise<void>;
   moveFile(sourcePath: string, path: string): Promise<void>;
   deleteFile(path: string): Promise<void>;
+  /** Deletes a temporary file that another service produced. */
+  deleteTemporaryFile(uri: string): Promise<void>;
   deleteDirectory(directory: string): Promise<void>;
   getFreeBytes(): Promise<number>;
 }

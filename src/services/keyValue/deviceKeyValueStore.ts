@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import type { KeyValueStore } from './keyValueStore';
+import { createChunkedStore } from './createChunkedStore';
 
-export const deviceKeyValueStore: KeyValueStore = AsyncStorage;
+export const deviceKeyValueStore = createChunkedStore(AsyncStorage);

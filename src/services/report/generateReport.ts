@@ -8,7 +8,7 @@ import type { ReportImages, ReportInput } from '@/report/reportInput';
 import type { FileStore } from '@/services/files/fileStore';
 import type { Services } from '@/services/services';
 
-import { rejectOnAbort, throwIfAborted } from './abort';
+import { rejectOnAbort, throwIfAborted } from '../abort';
 import { encodePrintImage, listPrintImages } from './printImages';
 
 type ReportServices = Pick<Services, 'files' | 'images' | 'printer'>;

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 import { codePackSchema, type CodePack } from '@/domain/codePack';
-import { storedInspectionSchema } from '@/domain/inspection';
+import { deletionMarkerSchema } from '@/domain/inspection';
+import { importedInspectionSchema } from '@/domain/inspectionImport';
 import { profileSchema, savedNoteSchema } from '@/domain/profile';
 
 /** Increase it for any new field: an older app would drop that field and push the rest back. */
@@ -12,13 +13,11 @@ export const SAVED_NOTES_KEY = 'saved-notes';
 export const INSPECTION_KEY_PREFIX = 'inspection_';
 
 const syncRecordSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('inspection'), inspection: storedInspectionSchema }),
   z.object({
-    kind: z.literal('profile'),
-    profile: profileSchema,
-    /** The devices whose first profile this one descends from. */
-    originIds: z.array(z.string()),
+    kind: z.literal('inspection'),
+    inspection: z.union([importedInspectionSchema, deletionMarkerSchema]),
   }),
+  z.object({ kind: z.literal('profile'), profile: profileSchema }),
   z.object({ kind: z.literal('savedNotes'), savedNotes: z.array(savedNoteSchema) }),
   z.object({ kind: z.literal('codePack'), codePack: codePackSchema }),
 ]);
@@ -27,7 +26,6 @@ const envelopeSchema = z.object({ formatVersion: z.int(), record: z.unknown().op
 
 /** The unit of transfer. */
 export type SyncRecord = z.infer<typeof syncRecordSchema>;
-export type ProfileRecord = Extract<SyncRecord, { kind: 'profile' }>;
 export type UnreadableReason = 'corrupt' | 'newerFormat';
 
 export function getCodePackKey({ id, version }: Pick<CodePack, 'id' | 'version'>): string {

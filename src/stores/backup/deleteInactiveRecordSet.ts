@@ -1,11 +1,12 @@
 import { z } from 'zod';
 
-import { getInspectionDirectory, getReportDirectory } from '@/domain/filePaths';
+import { getInspectionDirectory } from '@/domain/filePaths';
 import { storedInspectionSchema } from '@/domain/inspection';
 import { listImagePaths } from '@/domain/inspectionEdits';
 import { listProfileImagePaths, profileSchema } from '@/domain/profile';
 import type { Services } from '@/services/services';
 
+import { deleteInspectionFiles } from '../fileCleanup';
 import { loadPersistedValue } from '../persistence/persistedValue';
 import { createRecordKeys, loadRecordKeys, type RecordKeys } from '../persistence/recordKeys';
 import type { Storage } from '../persistence/storage';
@@ -64,7 +65,7 @@ export async function deleteInactiveRecordSet(
     if (!active.imagePaths.has(path) && !mayBeInUse) await files.deleteFile(path);
   }
   for (const id of inactive.ids) {
-    if (!active.ids.has(id)) await files.deleteDirectory(getReportDirectory(id));
+    if (!active.ids.has(id)) await deleteInspectionFiles(files, id);
   }
   const suffixes = await listKeySuffixes(keyValueStore, inactiveKeys.prefix);
   await keyValueStore.multiRemove(suffixes.map((suffix) => inactiveKeys.prefix + suffix));

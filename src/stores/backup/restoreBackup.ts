@@ -1,7 +1,7 @@
+import { throwIfAborted } from '@/services/abort';
 import type { TaskOptions } from '@/services/archive/archiver';
 import type { ExtractedBackup } from '@/services/backup/extractBackupFile';
 import { processSequentially, scaleProgress } from '@/services/backup/staging';
-import { throwIfAborted } from '@/services/report/abort';
 import type { Services } from '@/services/services';
 
 import type { AppStores } from '../loadAppStores';
@@ -26,19 +26,21 @@ async function prepareRecordSet(
   recordSetId: string,
   options: TaskOptions,
 ): Promise<void> {
-  const { keyValueStore, files } = services;
+  const { files } = services;
   const { backup, pathPrefix, summary } = source;
+  await Promise.all(stores.runningPhotoImports);
   if (!(await stores.storage.flushWrites())) throw new Error('Storing the queued edits failed');
   await deleteInactiveRecordSet(stores.storage, services);
   await stores.storage.writeValue(RESTORE_JOURNAL_KEY, [stores.keys.recordSetId, recordSetId]);
 
   // Records come before images, so that cleanup can find every image that this restore added.
-  await writeRecordSet(
-    { stores, keyValueStore, newKeys: createRecordKeys(recordSetId), backup, mode },
+  const pathsInUse = await writeRecordSet(
+    { stores, services, newKeys: createRecordKeys(recordSetId), backup, mode },
     scaleProgress(options, 0, 0.6),
   );
-  await processSequentially(summary.images, scaleProgress(options, 0.6, 1), async ({ path }) => {
-    if ((await files.getFileSize(path)) === null) await files.moveFile(pathPrefix + path, path);
+  const images = summary.images.filter(({ path }) => pathsInUse.has(path));
+  await processSequentially(images, scaleProgress(options, 0.6, 1), async ({ path }) => {
+    if (!(await files.getFileSize(path))) await files.moveFile(pathPrefix + path, path);
   });
   throwIfAborted(options.signal);
   for (const pack of backup.codePacks) await stores.codePacks.installPack(pack);

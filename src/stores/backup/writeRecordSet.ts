@@ -1,34 +1,47 @@
 import type { Backup } from '@/domain/backup';
-import { reviveInspection } from '@/domain/backupRevival';
+import { getInspectionDirectory } from '@/domain/filePaths';
 import { storedInspectionSchema, type Inspection } from '@/domain/inspection';
+import { listImagePaths, markRestored } from '@/domain/inspectionEdits';
 import { mergeInspections, mergeProfiles, mergeSavedNotes } from '@/domain/merge';
+import { listProfileImagePaths, type Profile } from '@/domain/profile';
 import type { TaskOptions } from '@/services/archive/archiver';
 import { processSequentially, scaleProgress } from '@/services/backup/staging';
-import type { KeyValueStore } from '@/services/keyValue/keyValueStore';
 
 import { loadInspectionIndex } from '../inspectionIndex';
 import type { AppStores } from '../loadAppStores';
 import type { RecordKeys } from '../persistence/recordKeys';
 import { createStorage } from '../persistence/storage';
 import { decodeStoredValue } from '../persistence/storedValue';
+import type { StorageServices } from './deleteInactiveRecordSet';
 import { listKeySuffixes } from './listKeySuffixes';
 
 export type RestoreMode = 'merge' | 'replace';
 
 interface RecordSetRequest {
   stores: AppStores;
-  keyValueStore: KeyValueStore;
+  services: StorageServices;
   newKeys: RecordKeys;
   backup: Backup;
   mode: RestoreMode;
 }
 
-/** Writes the backup's records and what stays of the active set under `newKeys`, and only there. */
+/** A colleague's backup must not put their signature or license into this inspector's profile. */
+function mergeOwnProfile(local: Profile, restored: Profile): Profile {
+  const isSameInspector =
+    local.name === restored.name || local.licenseNumber === restored.licenseNumber;
+  return isSameInspector ? mergeProfiles(local, restored) : local;
+}
+
+/**
+ * Writes the backup's records and what stays of the active set under `newKeys`. Resolves with the
+ * image paths that the restored records refer to after merging.
+ */
 export async function writeRecordSet(
-  { stores, keyValueStore, newKeys, backup, mode }: RecordSetRequest,
+  { stores, services: { keyValueStore, files }, newKeys, backup, mode }: RecordSetRequest,
   options: TaskOptions,
-): Promise<void> {
+): Promise<Set<string>> {
   const { keys } = stores;
+  const imagePaths: string[] = [];
   // A write that fails must not stay in the app's own queue, which would retry it.
   const storage = createStorage(keyValueStore);
   const toNewKey = (key: string) => newKeys.prefix + key.slice(keys.prefix.length);
@@ -40,12 +53,14 @@ export async function writeRecordSet(
 
   function isCarriedOver(key: string, text: string): boolean {
     if (key.startsWith(keys.indexShardPrefix) || key === keys.staleIndexIds) return false;
+    // A restored inspection can lack versions that the cursor lists, so the next sync pulls all.
+    if (key.startsWith(keys.syncProgress)) return false;
     if (mode === 'merge') return true;
     if (key.startsWith(keys.inspectionPrefix)) {
       return decodeStoredValue(text, storedInspectionSchema).status === 'invalid';
     }
-    // Sync's state includes its enabled flag, so leaving it out turns sync off.
-    return !key.startsWith(`${keys.prefix}sync`);
+    // Without its settings, sync is off.
+    return !key.startsWith(keys.syncSettings);
   }
 
   async function carryOverValue(key: string): Promise<void> {
@@ -58,13 +73,14 @@ export async function writeRecordSet(
     const text = await keyValueStore.getItem(key);
     const local = decodeStoredValue(text, storedInspectionSchema);
     if (text !== null && local.status === 'invalid') {
-      // The name includes the old key and its set's id, so no later restore reuses it.
-      await keyValueStore.setItem(`${newKeys.prefix}unreadable/${key}`, text);
+      const directory = getInspectionDirectory(inspection.id);
+      await files.writeText(`${directory}/unreadable-${keys.recordSetId}.txt`, text);
     }
     const localCopy = local.status === 'valid' ? local.value : null;
-    const revived = reviveInspection(inspection, localCopy);
-    const restored = mode === 'merge' && localCopy ? mergeInspections(localCopy, revived) : revived;
-    await storage.writeValue(toNewKey(key), restored);
+    const restored = markRestored(inspection, localCopy);
+    const result = mode === 'merge' && localCopy ? mergeInspections(localCopy, restored) : restored;
+    await storage.writeValue(toNewKey(key), result);
+    imagePaths.push(...listImagePaths(result));
   }
 
   const otherKeys = (await listKeySuffixes(keyValueStore, keys.prefix))
@@ -75,7 +91,7 @@ export async function writeRecordSet(
 
   const localProfile = mode === 'merge' ? stores.profile.getState() : null;
   const localNotes = mode === 'merge' ? stores.savedNotes.getState() : [];
-  const profile = mergeProfiles(localProfile, backup.profile);
+  const profile = localProfile ? mergeOwnProfile(localProfile, backup.profile) : backup.profile;
   const savedNotes = mergeSavedNotes(localNotes, backup.savedNotes);
   await storage.writeValue(toNewKey(stores.profile.key), profile);
   await storage.writeValue(toNewKey(stores.savedNotes.key), savedNotes);
@@ -85,4 +101,5 @@ export async function writeRecordSet(
   if (!(await storage.flushWrites())) {
     throw new Error(`Writing the index of record set "${newKeys.prefix}" failed`);
   }
+  return new Set([...imagePaths, ...listProfileImagePaths(profile)]);
 }

@@ -13,6 +13,8 @@ export interface RecordKeys {
   profile: string;
   savedNotes: string;
   staleIndexIds: string;
+  syncSettings: string;
+  syncProgress: string;
   /** Followed by an inspection's id. */
   inspectionPrefix: string;
   /** Followed by the first character of the ids that the shard holds. */
@@ -27,6 +29,8 @@ export function createRecordKeys(recordSetId: string): RecordKeys {
     profile: `${prefix}profile`,
     savedNotes: `${prefix}saved-notes`,
     staleIndexIds: `${prefix}stale-index-ids`,
+    syncSettings: `${prefix}sync-settings`,
+    syncProgress: `${prefix}sync-progress`,
     inspectionPrefix: `${prefix}inspection/`,
     indexShardPrefix: `${prefix}index/`,
   };

@@ -1,11 +1,10 @@
 import type { StoredInspection } from '@/domain/inspection';
-import { mergeInspections, mergeSavedNotes } from '@/domain/merge';
-import type { SavedNote } from '@/domain/profile';
+import { mergeInspections, mergeProfiles, mergeSavedNotes } from '@/domain/merge';
+import type { Profile, SavedNote } from '@/domain/profile';
 import { SyncError } from '@/services/sync/syncError';
-import type { ProfileRecord, SyncRecord } from '@/services/sync/syncRecord';
+import type { SyncRecord } from '@/services/sync/syncRecord';
 
-import { getLocalProfile, ignoreUnreadableInspection } from './localRecords';
-import { mergeProfileRecords } from './mergeProfileRecords';
+import { ignoreUnreadableInspection } from './localRecords';
 import type { SyncSession } from './syncSession';
 
 export interface AppliedRecord {
@@ -41,14 +40,12 @@ async function applyInspections(
   return applied;
 }
 
-function applyProfiles(session: SyncSession, versions: ProfileRecord[]): AppliedRecord {
-  const local = getLocalProfile(session);
-  // The pulled versions merge first, so that an outdated one cannot fill a blank local field.
-  const pulled = versions.reduce(mergeProfileRecords);
-  const record = local ? mergeProfileRecords(local, pulled) : pulled;
-  if (record.profile !== local?.profile) session.stores.profile.setValue(record.profile);
-  session.progress.profileOriginIds = record.originIds;
-  return { record, isInCloud: isContained(record, versions, mergeProfileRecords) };
+function applyProfiles({ stores }: SyncSession, versions: Profile[]): AppliedRecord {
+  const local = stores.profile.getState();
+  const profile = (local ? [local, ...versions] : versions).reduce(mergeProfiles);
+  if (profile !== local) stores.profile.setValue(profile);
+  const isInCloud = isContained(profile, versions, mergeProfiles);
+  return { record: { kind: 'profile', profile }, isInCloud };
 }
 
 function applySavedNotes({ stores }: SyncSession, versions: SavedNote[][]): AppliedRecord {
@@ -75,7 +72,7 @@ export async function applyRecords(
     case 'profile':
       return applyProfiles(
         session,
-        records.filter((each) => each.kind === 'profile'),
+        records.flatMap((each) => ('profile' in each ? [each.profile] : [])),
       );
     case 'savedNotes':
       return applySavedNotes(

@@ -6,7 +6,7 @@ import { listProfileImagePaths } from '@/domain/profile';
 import { getRecordKey, type SyncRecord } from '@/services/sync/syncRecord';
 import type { CloudImage } from '@/services/sync/syncStore';
 
-import { queueImageCleanup } from '../queueImageCleanup';
+import { queueImageCleanup } from '../fileCleanup';
 import { readLocalRecord } from './localRecords';
 import type { SyncSession } from './syncSession';
 
@@ -110,7 +110,8 @@ export async function downloadImages(session: SyncSession): Promise<DownloadResu
 export async function deleteExpiredImages(session: SyncSession): Promise<void> {
   const { unusedImages } = session.progress;
   for (const [path, { key, unusedSince }] of unusedImages) {
-    if (differenceInDays(new Date(), unusedSince) < UNUSED_IMAGE_RETENTION_DAYS) continue;
+    // `unusedSince` is in the future when the clock was wrong at the time.
+    if (Math.abs(differenceInDays(new Date(), unusedSince)) < UNUSED_IMAGE_RETENTION_DAYS) continue;
     const record = await readLocalRecord(session, key);
     if (!record) continue;
     if (!listRecordImagePaths(record).includes(path)) await session.syncStore.deleteImage(path);

@@ -4,7 +4,6 @@ import {
   INSPECTION_KEY_PREFIX,
   PROFILE_KEY,
   SAVED_NOTES_KEY,
-  type ProfileRecord,
   type SyncRecord,
 } from '@/services/sync/syncRecord';
 
@@ -40,12 +39,6 @@ export function listPendingKeys(stores: RecordStores, progress: SyncProgress): s
     .map(([key]) => key);
 }
 
-export function getLocalProfile({ stores, progress, deviceId }: SyncSession): ProfileRecord | null {
-  const profile = stores.profile.getState();
-  const originIds = progress.profileOriginIds.length > 0 ? progress.profileOriginIds : [deviceId];
-  return profile && { kind: 'profile', profile, originIds };
-}
-
 /** One unreadable inspection must not stop the others from syncing. */
 export function ignoreUnreadableInspection(error: unknown): null {
   if (error instanceof UnreadableInspectionError) return null;
@@ -58,7 +51,8 @@ export async function readLocalRecord(
   key: string,
 ): Promise<SyncRecord | null> {
   const { savedNotes, inspections } = session.stores;
-  if (key === PROFILE_KEY) return getLocalProfile(session);
+  const profile = session.stores.profile.getState();
+  if (key === PROFILE_KEY) return profile && { kind: 'profile', profile };
   if (key === SAVED_NOTES_KEY) return { kind: 'savedNotes', savedNotes: savedNotes.getState() };
   const inspection = await inspections
     .readInspection(key.slice(INSPECTION_KEY_PREFIX.length))

@@ -20,10 +20,14 @@ import {
 } from './syncProgress';
 import type { RecordStores } from './syncSession';
 
+/**
+ * Outside the record set, so that a device can still delete its cloud files after a restore. Null
+ * until the first run. A device backup can give two devices the same id.
+ */
+const DEVICE_ID_KEY = 'sync-device-id';
+
 const settingsSchema = z.object({
   isEnabled: z.boolean(),
-  /** Null until sync is first turned on. A device backup can give two devices the same id. */
-  deviceId: z.string().nullable(),
   lastSyncAt: timestampSchema.nullable(),
 });
 
@@ -55,14 +59,19 @@ export async function loadSyncController(
   { cloudSync, files, createId }: Pick<Services, 'cloudSync' | 'files' | 'createId'>,
 ): Promise<SyncController> {
   const { storage, index } = stores;
-  const [settings, storedProgress] = await Promise.all([
+  const [storedDeviceId, settings, storedProgress] = await Promise.all([
     loadPersistedValue(storage, {
-      key: `${keys.prefix}sync-settings`,
-      schema: settingsSchema,
-      defaultValue: { isEnabled: false, deviceId: null, lastSyncAt: null },
+      key: DEVICE_ID_KEY,
+      schema: z.string().nullable(),
+      defaultValue: null,
     }),
     loadPersistedValue(storage, {
-      key: `${keys.prefix}sync-progress`,
+      key: keys.syncSettings,
+      schema: settingsSchema,
+      defaultValue: { isEnabled: false, lastSyncAt: null },
+    }),
+    loadPersistedValue(storage, {
+      key: keys.syncProgress,
       schema: storedProgressSchema,
       defaultValue: EMPTY_PROGRESS,
     }),
@@ -98,8 +107,9 @@ export async function loadSyncController(
 
   async function performRun(): Promise<void> {
     isRunQueued = false;
-    const { isEnabled, deviceId } = settings.getState();
-    if (!isEnabled || deviceId === null || pauseCount > 0) return;
+    if (!settings.getState().isEnabled || pauseCount > 0) return;
+    const deviceId = storedDeviceId.getState() ?? shortenUuid(createId());
+    if (storedDeviceId.getState() === null) storedDeviceId.setValue(deviceId);
     abortController = new AbortController();
     const { signal } = abortController;
     const progress = deserializeProgress(storedProgress.getState());
@@ -128,8 +138,7 @@ export async function loadSyncController(
     async enableSync() {
       const result = await cloudSync.signIn().catch(() => 'unavailable' as const);
       if (result !== 'signedIn') return result;
-      const deviceId = settings.getState().deviceId ?? shortenUuid(createId());
-      settings.setValue({ ...settings.getState(), isEnabled: true, deviceId });
+      settings.setValue({ ...settings.getState(), isEnabled: true });
       void syncNow();
       return result;
     },

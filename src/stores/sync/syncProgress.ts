@@ -11,7 +11,6 @@ export interface SyncProgress {
   imageQueue: Set<string>;
   /** This device's cloud images that no record refers to, by path. */
   unusedImages: Map<string, { key: string; unusedSince: string }>;
-  profileOriginIds: string[];
 }
 
 const createEntriesSchema = <Value extends z.ZodType>(valueSchema: Value) =>
@@ -22,7 +21,6 @@ export const storedProgressSchema = z.object({
   syncedRevisions: createEntriesSchema(z.string()),
   imageQueue: z.array(z.string()),
   unusedImages: createEntriesSchema(z.object({ key: z.string(), unusedSince: timestampSchema })),
-  profileOriginIds: z.array(z.string()),
 });
 
 export type StoredProgress = z.infer<typeof storedProgressSchema>;
@@ -32,7 +30,6 @@ export const EMPTY_PROGRESS: StoredProgress = {
   syncedRevisions: [],
   imageQueue: [],
   unusedImages: [],
-  profileOriginIds: [],
 };
 
 export function deserializeProgress(stored: StoredProgress): SyncProgress {
@@ -41,7 +38,6 @@ export function deserializeProgress(stored: StoredProgress): SyncProgress {
     syncedRevisions: new Map(stored.syncedRevisions),
     imageQueue: new Set(stored.imageQueue),
     unusedImages: new Map(stored.unusedImages),
-    profileOriginIds: stored.profileOriginIds,
   };
 }
 
@@ -51,7 +47,6 @@ export function serializeProgress(progress: SyncProgress): StoredProgress {
     syncedRevisions: Array.from(progress.syncedRevisions),
     imageQueue: Array.from(progress.imageQueue),
     unusedImages: Array.from(progress.unusedImages),
-    profileOriginIds: progress.profileOriginIds,
   };
 }
 

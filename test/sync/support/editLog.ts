@@ -1,5 +1,6 @@
 import { serializeCanonically } from '@/domain/hash';
 import { RECORD_LIST_KEYS, SINGLE_RECORD_KEYS } from '@/domain/inspection';
+import { PROFILE_FIELDS } from '@/domain/profile';
 import { UNEDITED_TIMESTAMP } from '@/domain/record';
 
 const toEntries = (prefix, records) => records.map((record) => [`${prefix}/${record.id}`, record]);
@@ -12,10 +13,19 @@ function listInspectionEntries(inspection) {
   ];
 }
 
+const listProfileEntries = (profile) =>
+  PROFILE_FIELDS.map((field) => [
+    `profile/${field}`,
+    { value: profile[field], updatedAt: profile.fieldTimestamps[field] },
+  ]);
+
 /** Maps a name for each record on `device` to its canonical JSON. */
 export async function takeSnapshot(device): Promise<Record<string, string>> {
   const { index, profile, savedNotes } = device.stores;
-  const entries = [['profile', profile.getState()], ...toEntries('notes', savedNotes.getState())];
+  const entries = [
+    ...listProfileEntries(profile.getState()),
+    ...toEntries('notes', savedNotes.getState()),
+  ];
   await index.saveIndex();
   for (const { id } of index.state.getState().entries) {
     entries.push(...listInspectionEntries(await device.readInspection(id)));

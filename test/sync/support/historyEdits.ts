@@ -1,7 +1,7 @@
 import { isCustomItem } from '@/domain/checklist';
 import { addCustomItem, applyTemplate, deleteItem, editItem } from '@/domain/checklistEdits';
 import { editRecord } from '@/domain/inspectionEdits';
-import { markReportGenerated } from '@/domain/inspectionStatus';
+import { markReportGenerated, markReportSent } from '@/domain/inspectionStatus';
 import { addPercReading, deletePercReading } from '@/domain/percReadings';
 import { addPhoto, deletePhoto, editPhoto } from '@/domain/photoEdits';
 import { createRecord, createTimestamp, isLiveRecord, markDeletedById } from '@/domain/record';
@@ -52,6 +52,7 @@ export const INSPECTION_EDITS = {
   verdict: editSingleRecord('verdict', ({ id }) => ({ override: { result: 'fail', reason: id } })),
   nextService: editSingleRecord('nextService', ({ seed }) => ({ date: toDate(seed) })),
   report: (inspection, { id }) => markReportGenerated(inspection, id),
+  delivery: (inspection, { id }) => markReportSent(inspection, id),
   systemType: (inspection, { seed }) =>
     applyTemplate(inspection, smallPack, selectElement(SYSTEM_TYPES, seed)),
   answer: editLiveRecord(listItems, (inspection, item, { id }) =>

@@ -1,5 +1,5 @@
 function createAbortError(): Error {
-  return Object.assign(new Error('Report generation was aborted'), { name: 'AbortError' });
+  return Object.assign(new Error('The task was aborted'), { name: 'AbortError' });
 }
 
 /** React Native's `AbortSignal` has no `throwIfAborted` method. */
