@@ -23,6 +23,7 @@ import { browserSharer } from './browserSharer';
 import { BrowserSignaturePad } from './BrowserSignaturePad';
 import { browserMailer, MailComposer } from './MailComposer';
 import {
+  batchColorSchemeChanges,
   keepFocusWhileScrolling,
   simulateGrowingInputs,
   simulateNotch,
@@ -43,6 +44,7 @@ export async function createPlatform(): Promise<DevPlatform> {
   simulateGrowingInputs();
   if (getDevSetting('safeArea') === 'notch') simulateNotch();
   keepFocusWhileScrolling();
+  batchColorSchemeChanges();
   await loadBlobs();
 
   return {

@@ -1,5 +1,13 @@
 import type { ComponentType, ReactNode } from 'react';
-import { Dimensions, ScrollView, StyleSheet, Text, TextInput, type TextProps } from 'react-native';
+import {
+  Appearance,
+  Dimensions,
+  ScrollView,
+  StyleSheet,
+  Text,
+  TextInput,
+  type TextProps,
+} from 'react-native';
 
 /** Changes the props of every instance of a react-native-web component, which is a `forwardRef`. */
 function mapProps<Props>(component: ComponentType<Props>, map: (props: Props) => Props): void {
@@ -47,6 +55,21 @@ export function simulateNotch(): void {
 /** react-native-web takes any scroll for a drag, so it blurs a field that scrolls into view. */
 export function keepFocusWhileScrolling(): void {
   mapProps(ScrollView, (props) => ({ ...props, keyboardDismissMode: 'none' as const }));
+}
+
+/**
+ * react-native-web's `useColorScheme` subscribes again on every render, so a component that renders
+ * between two listeners misses the change. One listener that calls them all lets React batch them.
+ */
+export function batchColorSchemeChanges(): void {
+  const listeners = new Set<Parameters<typeof Appearance.addChangeListener>[0]>();
+  Appearance.addChangeListener((change) => listeners.forEach((listener) => listener(change)));
+  Object.assign(Appearance, {
+    addChangeListener(listener: Parameters<typeof listeners.add>[0]) {
+      listeners.add(listener);
+      return { remove: () => listeners.delete(listener) };
+    },
+  });
 }
 
 /** A phone's multiline input grows with its text. A textarea keeps its height by default. */

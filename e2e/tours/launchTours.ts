@@ -81,9 +81,15 @@ export const faultTour: Tour = {
     await pressButton(page, 'Back');
 
     await openInspection(page, FINISHED_ADDRESS);
+    await getButton(page, /^Photo 1: /)
+      .first()
+      .scrollIntoViewIfNeeded();
     await visitScene('thumbnail-missing', await findText(page, 'Not synced'));
     await pressButton(page, /^Photo 1: /);
     await visitScene('photo-missing', await findText(page, /not on this device yet/));
+    await pressButton(page, 'Mark up');
+    await visitScene('markup-missing', await findText(page, /not on this device yet/));
+    await pressButton(page, 'Done');
     await pressButton(page, 'Close');
     await pressButton(page, 'Back');
 

@@ -1,4 +1,4 @@
-import { fillField, getButton, openTab, signInspection } from '../support/jobSteps';
+import { fillField, openTab, signInspection } from '../support/jobSteps';
 import { setDevSettings } from '../support/openApp';
 import {
   DRAFT_ADDRESS,
@@ -53,7 +53,7 @@ export const deliveryTour: Tour = {
     await visitScene('pdf-failed');
     await setDevSettings(page, { printer: 'works' });
     await pressButton(page, 'Try again');
-    await getButton(page, 'Email').waitFor();
+    await page.frameLocator('iframe').getByText(FINISHED_ADDRESS).first().waitFor();
     await visitScene('preview');
 
     await pressButton(page, 'Save');

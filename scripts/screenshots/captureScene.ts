@@ -32,11 +32,12 @@ async function captureFrame(page: Page): Promise<Buffer> {
 
 /** Returns one frame around `anchor`, or without one, the whole screen from top to bottom. */
 export async function captureScene(page: Page, anchor?: Locator): Promise<Buffer[]> {
+  await anchor?.waitFor();
+  await waitForRendering(page);
   if (anchor) {
     await anchor.evaluate((element) => element.scrollIntoView({ block: 'center' }));
     return [await captureFrame(page)];
   }
-  await waitForRendering(page);
   const scroller = await page.evaluateHandle(findScroller);
   const scrollTo = (top: number) => scroller.evaluate((view, y) => (view.scrollTop = y), top);
   const { scrollHeight, clientHeight } = await scroller.evaluate((view) => ({

@@ -5,16 +5,23 @@ import path from 'node:path';
 import { expect, test } from '@playwright/test';
 import sharp from 'sharp';
 
+import { brandColors, fonts } from '@/constants/theme';
+
 import { generateReport, getButton, openTab } from '../../e2e/support/jobSteps';
 import { openApp } from '../../e2e/support/openApp';
-import { downloadFile } from '../../e2e/support/pdf';
+import { downloadFile, readPdfPages } from '../../e2e/support/pdf';
 import { waitForRendering } from '../../e2e/support/waitForRendering';
 import { FINISHED_ADDRESS, openInspection } from '../../e2e/tours/tour';
 import { composeGrid, createSvg } from './composeGrid';
 
 const IMAGE_DIRECTORY = path.join(__dirname, '../../docs/images');
 const MAX_FILE_BYTES = 400_000;
-const REPORT_PAGE_NUMBERS = [1, 2, 4];
+/** Selects the summary, a finding with photos, and the sketch. */
+const REPORT_PAGE_TEXTS = ['What needs attention', 'Outlet pipe with no baffle', 'Not to scale'];
+const STATUS_BAR_CSS = `body::after {
+  content: '9:41'; position: fixed; top: 18px; left: 44px;
+  font: 16px ${fonts.bold}; color: ${brandColors.navy};
+}`;
 
 interface PictureOptions {
   cell: { width: number; height: number };
@@ -49,16 +56,17 @@ test('app.png', async ({ page }) => {
     screens.push(await page.screenshot());
   }
 
+  await page.addStyleTag({ content: STATUS_BAR_CSS });
   await captureScreen();
   await openInspection(page, FINISHED_ADDRESS);
   await getButton(page, /^Options: Outlet baffle/).evaluate((button) => {
-    button.style.scrollMarginTop = '20px';
+    button.style.scrollMarginTop = '16px';
     button.scrollIntoView();
   });
   await captureScreen();
   await openTab(page, 'Site');
   await page.getByRole('heading', { name: 'System details' }).evaluate((heading) => {
-    heading.style.scrollMarginTop = '44px';
+    heading.style.scrollMarginTop = '41px';
     heading.scrollIntoView();
   });
   await captureScreen();
@@ -72,7 +80,11 @@ test('report.png', async ({ page }) => {
   await openTab(page, 'Report');
   await generateReport(page);
   const pdf = await downloadFile(getButton(page, 'Save'));
-  const pages = REPORT_PAGE_NUMBERS.map(String).map((pageNumber) =>
+  const pageTexts = readPdfPages(pdf.path);
+  const pageNumbers = REPORT_PAGE_TEXTS.map(
+    (text) => pageTexts.findIndex((pageText) => pageText.includes(text)) + 1,
+  );
+  const pages = pageNumbers.map(String).map((pageNumber) =>
     execFileSync('pdftoppm', ['-png', '-f', pageNumber, '-l', pageNumber, pdf.path], {
       maxBuffer: Infinity,
     }),

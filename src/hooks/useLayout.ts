@@ -24,11 +24,12 @@ export function useLayout(): Layout {
   const dimensions = useWindowDimensions();
   const fontScale = Math.min(dimensions.fontScale, MAX_FONT_SCALE);
   const scaledWidth = dimensions.width / Math.max(fontScale, 1);
+  const isShort = dimensions.height < SHORT_BELOW_HEIGHT && dimensions.width > dimensions.height;
   return {
     fontScale,
     isCompact: scaledWidth < COMPACT_BELOW_WIDTH,
     isNarrow: scaledWidth < NARROW_BELOW_WIDTH,
-    isShort: dimensions.height < SHORT_BELOW_HEIGHT && dimensions.width > dimensions.height,
-    isWide: scaledWidth >= WIDE_FROM_WIDTH,
+    isShort,
+    isWide: scaledWidth >= WIDE_FROM_WIDTH && !isShort,
   };
 }

@@ -10,6 +10,7 @@ import { SectionHeading } from '@/components/ui/SectionHeading';
 import { listSections } from '@/domain/checklist';
 import { editPhoto } from '@/domain/photoEdits';
 import { useEditInspection, useInspection } from '@/hooks/useInspection';
+import { useLayout } from '@/hooks/useLayout';
 import { useTheme } from '@/hooks/useTheme';
 
 import type { ScreenProps } from '../navigation/routes';
@@ -17,6 +18,7 @@ import type { ScreenProps } from '../navigation/routes';
 export function MovePhotoScreen({ navigation, route }: ScreenProps<'MovePhoto'>) {
   const { photoId } = route.params;
   const { colors } = useTheme();
+  const { isNarrow } = useLayout();
   const sections = listSections(useInspection());
   const editInspection = useEditInspection();
 
@@ -46,7 +48,9 @@ export function MovePhotoScreen({ navigation, route }: ScreenProps<'MovePhoto'>)
                       id === photo.itemId ? (
                         <Icon name="checkmark-circle" color={colors.link} size={26} />
                       ) : (
-                        <Icon name="ellipse-outline" color={colors.inputBorder} size={26} />
+                        !isNarrow && (
+                          <Icon name="ellipse-outline" color={colors.inputBorder} size={26} />
+                        )
                       )
                     }
                     onPress={() => movePhoto(id)}

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { ProfileFields } from '@/components/profile/ProfileFields';
 import { Banner } from '@/components/ui/Banner';
 import { BrandMark } from '@/components/ui/BrandMark';
@@ -5,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
 import { useStores } from '@/contexts/appContexts';
 import { useExclusiveTask } from '@/hooks/useExclusiveTask';
 import { useProfileForm } from '@/hooks/useProfileForm';
@@ -44,13 +47,18 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
         Enter this once and it prints on every report. There is no account, and your records stay on
         this device.
       </Text>
-      <ProfileFields form={form} />
       <Button
         variant="link"
         icon="archive-outline"
         label="Restore from a backup"
         onPress={() => navigation.navigate('Restore')}
+        style={styles.restoreLink}
       />
+      <ProfileFields form={form} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  restoreLink: { alignSelf: 'flex-start', marginTop: -spacing.md, marginBottom: -spacing.sm },
+});

@@ -8,6 +8,9 @@ import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 
+/** Lets a scoped package name wrap after its slash. */
+const ZERO_WIDTH_SPACE = '\u200b';
+
 interface LicenseCardProps {
   name: string;
   license: string;
@@ -22,7 +25,7 @@ export function LicenseCard({ name, license, text, isExpanded, onToggle }: Licen
   return (
     <Card style={styles.card}>
       <ListRow
-        title={name}
+        title={name.replace('/', `/${ZERO_WIDTH_SPACE}`)}
         subtitle={license}
         aria-expanded={isExpanded}
         trailing={

@@ -9,8 +9,9 @@ import { Touchable } from '@/components/ui/Touchable';
 import { HEADER_MAX_FONT_SCALE, sizes, spacing } from '@/constants/theme';
 import { useInspectionId } from '@/contexts/appContexts';
 import { listApplicableItems } from '@/domain/checklist';
-import { countStatuses, formatProgress } from '@/domain/result';
+import { countAnswered, countStatuses, formatProgress } from '@/domain/result';
 import { useInspectionSelector } from '@/hooks/useInspection';
+import { useLayout } from '@/hooks/useLayout';
 import { useTheme } from '@/hooks/useTheme';
 
 export function ChecklistProgress({ onNextUnanswered }: { onNextUnanswered(): void }) {
@@ -20,6 +21,8 @@ export function ChecklistProgress({ onNextUnanswered }: { onNextUnanswered(): vo
   const counts = useInspectionSelector((inspection) =>
     countStatuses(listApplicableItems(inspection)),
   );
+  const { isNarrow } = useLayout();
+  const answeredCount = countAnswered(counts);
   const isComplete = counts.unanswered === 0;
   const actionLabel = isComplete ? 'Sign and send' : 'Next unanswered';
   const openReport = () => navigation.navigate('Inspection', { inspectionId, screen: 'Report' });
@@ -27,8 +30,14 @@ export function ChecklistProgress({ onNextUnanswered }: { onNextUnanswered(): vo
     <View style={[styles.bar, { backgroundColor: colors.surface, borderColor: colors.border }]}>
       <View style={styles.column}>
         <Row isSpread>
-          <Text variant="label" maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
-            {formatProgress(counts)}
+          <Text
+            variant="label"
+            aria-label={formatProgress(counts)}
+            maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+          >
+            {isNarrow
+              ? `${answeredCount} of ${answeredCount + counts.unanswered}`
+              : formatProgress(counts)}
           </Text>
           <Touchable
             label={actionLabel}

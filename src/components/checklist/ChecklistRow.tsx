@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { NoteInput } from '@/components/ui/NoteInput';
@@ -7,9 +8,11 @@ import { Row } from '@/components/ui/Row';
 import { useServices } from '@/contexts/appContexts';
 import { editItem, type ItemAnswer } from '@/domain/checklistEdits';
 import { useEditInspection, useInspectionSelector } from '@/hooks/useInspection';
+import { useLayout } from '@/hooks/useLayout';
 import { usePhotoCapture } from '@/hooks/usePhotoCapture';
 
 import { FindingChips } from './FindingChips';
+import { ItemMenuButton } from './ItemMenuButton';
 import { ItemPhotos } from './ItemPhotos';
 import { ItemTitle } from './ItemTitle';
 import { ItemValueField } from './ItemValueField';
@@ -22,6 +25,7 @@ export function ChecklistRow({ itemId }: { itemId: string }) {
   const editInspection = useEditInspection();
   const { haptics } = useServices();
   const { isCapturing, takePhoto, pickPhotos } = usePhotoCapture(itemId);
+  const { isNarrow } = useLayout();
   if (!item) return null;
 
   const { label, status, note, unit } = item;
@@ -29,14 +33,17 @@ export function ChecklistRow({ itemId }: { itemId: string }) {
   const editAnswer = (changes: Partial<ItemAnswer>) =>
     editInspection((inspection) => editItem(inspection, itemId, changes));
   const editNote = (text: string) => editAnswer({ note: text });
+  const menuButton = (
+    <ItemMenuButton
+      item={item}
+      onPickPhotos={pickPhotos}
+      onClearStatus={() => editAnswer({ status: 'unanswered' })}
+    />
+  );
 
   return (
     <Card isAccented={isFinding}>
-      <ItemTitle
-        item={item}
-        onPickPhotos={pickPhotos}
-        onClearStatus={() => editAnswer({ status: 'unanswered' })}
-      />
+      <ItemTitle label={label} menuButton={!isNarrow && menuButton} />
       <PreviousFinding templateKey={item.templateKey} />
       <StatusButtons
         itemLabel={label}
@@ -55,7 +62,7 @@ export function ChecklistRow({ itemId }: { itemId: string }) {
         />
       )}
       <Row style={styles.noteRow}>
-        <View style={styles.note}>
+        <View style={styles.fill}>
           <NoteInput
             label={`Note: ${label}`}
             placeholder="Add a note"
@@ -63,13 +70,28 @@ export function ChecklistRow({ itemId }: { itemId: string }) {
             onChangeText={editNote}
           />
         </View>
-        <IconButton
-          variant="tinted"
-          icon="camera-outline"
-          label={`Take photo: ${label}`}
-          onPress={takePhoto}
-        />
+        {!isNarrow && (
+          <IconButton
+            variant="tinted"
+            icon="camera-outline"
+            label={`Take photo: ${label}`}
+            onPress={takePhoto}
+          />
+        )}
       </Row>
+      {/* Under very large text the title and the note need the card's whole width. */}
+      {isNarrow && (
+        <Row gap="xs">
+          <Button
+            variant="secondary"
+            label="Photo"
+            accessibilityLabel={`Take photo: ${label}`}
+            onPress={takePhoto}
+            style={styles.fill}
+          />
+          {menuButton}
+        </Row>
+      )}
       {isFinding && <FindingChips item={item} onNoteChange={editNote} />}
       <ItemPhotos itemId={itemId} itemLabel={label} isCapturing={isCapturing} />
     </Card>
@@ -78,5 +100,5 @@ export function ChecklistRow({ itemId }: { itemId: string }) {
 
 const styles = StyleSheet.create({
   noteRow: { alignItems: 'flex-start' },
-  note: { flex: 1 },
+  fill: { flex: 1 },
 });

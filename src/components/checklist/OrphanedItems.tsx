@@ -25,7 +25,7 @@ export function OrphanedItems() {
       </Text>
       {items.map((item) => (
         <Card key={item.id} style={styles.card}>
-          <Text variant="cardTitle">{item.label}</Text>
+          <Text variant="bodyStrong">{item.label}</Text>
           {item.value !== null && (
             <Text color="textSecondary">
               {item.value} {item.unit}

@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
+import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
@@ -15,6 +17,7 @@ interface InspectionScopeProps {
 
 /** Keeps an inspection open, and renders `children` only while it is there to read. */
 export function InspectionScope({ inspectionId, children }: InspectionScopeProps) {
+  const navigation = useNavigation();
   const { inspections } = useStores();
   const [isUnreadable, setIsUnreadable] = useState(false);
   const state = useStore(inspections.openInspections, (openInspections) => {
@@ -31,8 +34,12 @@ export function InspectionScope({ inspectionId, children }: InspectionScopeProps
   if (state === 'open') {
     return <InspectionIdContext value={inspectionId}>{children}</InspectionIdContext>;
   }
+  const isOpening = state === 'loading' && !isUnreadable;
   return (
-    <Screen header={<Header kind="pushed" title="Inspection" />}>
+    <Screen
+      header={<Header kind="pushed" title="Inspection" />}
+      footer={!isOpening && <Button label="Go back" onPress={navigation.goBack} />}
+    >
       {state === 'deleted' && (
         <EmptyState
           icon="trash-outline"
@@ -47,7 +54,7 @@ export function InspectionScope({ inspectionId, children }: InspectionScopeProps
           message="It is kept exactly as it was. Update Tankside and try again, or restore it from a backup in Settings."
         />
       )}
-      {state === 'loading' && !isUnreadable && (
+      {isOpening && (
         <ActivityIndicator aria-label="Opening" color={brandColors.orange} style={styles.spinner} />
       )}
     </Screen>

@@ -17,7 +17,7 @@ export function FilterButton({ options, value, onChange }: FilterButtonProps) {
     const filter = await askChoice({
       icon: 'funnel-outline',
       title: 'Filter',
-      message: 'Choose which inspections to show.',
+      message: 'Choose what to show.',
       choices: options.map((option) => ({
         ...option,
         variant: option.value === value ? 'primary' : 'secondary',

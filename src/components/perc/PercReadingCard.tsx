@@ -19,7 +19,7 @@ interface PercReadingCardProps {
 
 export function PercReadingCard({ reading, onPress }: PercReadingCardProps) {
   const { colors } = useTheme();
-  const { isCompact } = useLayout();
+  const { isCompact, isNarrow } = useLayout();
   const mpi = formatMpi(computeReadingMpi(reading));
   const measurement = `${formatNumber(reading.minutes)} min · ${formatInches(reading.inches)} in drop`;
   const label = `${reading.holeLabel}, ${measurement}, ${mpi} minutes per inch`;
@@ -27,14 +27,14 @@ export function PercReadingCard({ reading, onPress }: PercReadingCardProps) {
     <Card isAccented action={{ label, onPress }}>
       <Row gap="md">
         {!isCompact && <IconDisc name="water-outline" />}
-        <View style={[styles.content, !isCompact && styles.sideBySide]}>
+        <View style={[styles.content, !isNarrow && styles.sideBySide]}>
           <View style={styles.description}>
             <Text variant="cardTitle">{reading.holeLabel}</Text>
             <Text variant="secondary" color="textSecondary">
               {measurement}
             </Text>
           </View>
-          <View style={isCompact ? styles.inlineRate : styles.rate}>
+          <View style={isNarrow ? styles.inlineRate : styles.rate}>
             <Text variant="title">{mpi}</Text>
             <Text variant="secondary" color="textSecondary">
               MPI

@@ -27,6 +27,7 @@ export function MissingPhoto({ isThumbnail = false }: { isThumbnail?: boolean })
         variant={isThumbnail ? 'caption' : 'bodyStrong'}
         isCentered
         maxFontSizeMultiplier={isThumbnail ? 1 : MAX_TEXT_SCALE}
+        style={!isThumbnail && styles.text}
       >
         {isThumbnail ? 'Not synced' : 'This photo is not on this device yet'}
       </Text>
@@ -36,7 +37,7 @@ export function MissingPhoto({ isThumbnail = false }: { isThumbnail?: boolean })
           color="textSecondary"
           isCentered
           maxFontSizeMultiplier={MAX_TEXT_SCALE}
-          style={styles.advice}
+          style={styles.text}
         >
           It appears here once both devices have synced.
         </Text>
@@ -55,5 +56,5 @@ const styles = StyleSheet.create({
   },
   // Clears the thumbnail's "Left out" strip.
   thumbnail: { paddingBottom: spacing.md },
-  advice: { paddingHorizontal: spacing.lg },
+  text: { paddingHorizontal: spacing.lg },
 });

@@ -22,14 +22,15 @@ export function PhotoScope({ photoId, headerKind = 'fullScreen', children }: Pho
   if (photo && isLiveRecord(photo)) return children(photo);
 
   return (
-    <Screen header={<Header kind={headerKind} title="Photo" />}>
+    <Screen
+      header={<Header kind={headerKind} title="Photo" />}
+      footer={<Button label="Go back" onPress={navigation.goBack} />}
+    >
       <EmptyState
         icon="image-outline"
         title="This photo was deleted"
         message="It is no longer part of this inspection."
-      >
-        <Button label="Go back" variant="secondary" onPress={navigation.goBack} />
-      </EmptyState>
+      />
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import { brandColors, radius } from '@/constants/theme';
 import { formatDateTime } from '@/domain/dates';
 import type { Photo } from '@/domain/inspection';
 import { formatCount } from '@/domain/text';
+import { useTheme } from '@/hooks/useTheme';
 
 import { MarkedUpPhoto } from './MarkedUpPhoto';
 
@@ -22,6 +23,7 @@ interface PhotoViewerProps {
 }
 
 export function PhotoViewer({ photo, previousPhoto, nextPhoto, onShowPhoto }: PhotoViewerProps) {
+  const { colors } = useTheme();
   const height = Math.max(useWindowDimensions().height * FRAME_WINDOW_RATIO, MIN_FRAME_HEIGHT);
   const hasOtherPhotos = previousPhoto !== undefined || nextPhoto !== undefined;
   const markCount = formatCount(photo.annotations.length, 'mark');
@@ -31,7 +33,7 @@ export function PhotoViewer({ photo, previousPhoto, nextPhoto, onShowPhoto }: Ph
         accessible
         role="img"
         aria-label={`${photo.caption || 'Photo'}, ${markCount}`}
-        style={[styles.frame, { height }]}
+        style={[styles.frame, { height, borderColor: colors.inputBorder }]}
       >
         <MarkedUpPhoto photo={photo} />
       </View>
@@ -65,6 +67,7 @@ export function PhotoViewer({ photo, previousPhoto, nextPhoto, onShowPhoto }: Ph
 const styles = StyleSheet.create({
   frame: {
     borderRadius: radius.card,
+    borderWidth: 1,
     overflow: 'hidden',
     backgroundColor: brandColors.photoBackdrop,
   },

@@ -44,7 +44,12 @@ export function LogoField({ uri, onChange }: LogoFieldProps) {
         ) : (
           <IconDisc name="image-outline" size={LOGO_SIZE} />
         )}
-        <Button variant="link" label={uri ? 'Change logo' : 'Add logo'} onPress={pickLogo} />
+        <Button
+          variant="link"
+          label={uri ? 'Change' : 'Add logo'}
+          accessibilityLabel={uri ? 'Change logo' : 'Add logo'}
+          onPress={pickLogo}
+        />
         {uri && (
           <Button
             variant="dangerLink"

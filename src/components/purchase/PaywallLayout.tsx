@@ -12,8 +12,6 @@ interface PaywallLayoutProps {
   actions: ReactNode;
 }
 
-/** Above this text scale, fixed actions would leave no room, so they scroll with the content. */
-const MAX_FONT_SCALE_WITH_FIXED_ACTIONS = 1.3;
 const COLUMN_WIDTH = 480;
 
 export function PaywallLayout({ children, closeButton, actions }: PaywallLayoutProps) {
@@ -21,19 +19,24 @@ export function PaywallLayout({ children, closeButton, actions }: PaywallLayoutP
   // The mark's navy tile would vanish on the dark surface.
   const backgroundColor = isDark ? colors.background : colors.surface;
   const insets = useSafeAreaInsets();
-  const areActionsFixed = useLayout().fontScale <= MAX_FONT_SCALE_WITH_FIXED_ACTIONS;
+  const { isNarrow, isShort } = useLayout();
+  // Where fixed actions would leave no room, they scroll with the content.
+  const areActionsFixed = !isNarrow && !isShort;
+  const edge = { borderColor: colors.border };
   // An iOS page sheet starts below the status bar.
   const paddingTop = Platform.OS === 'ios' ? 0 : insets.top;
   const footer = <View style={[styles.column, styles.actions]}>{actions}</View>;
 
   return (
     <View style={[styles.screen, { backgroundColor, paddingTop, paddingBottom: insets.bottom }]}>
-      <View style={styles.topBar}>{closeButton}</View>
+      <View style={[styles.topBar, !areActionsFixed && [styles.ruleBelow, edge]]}>
+        {closeButton}
+      </View>
       <ScrollView contentContainerStyle={styles.scrollContent}>
         <View style={[styles.column, styles.content]}>{children}</View>
         {!areActionsFixed && footer}
       </ScrollView>
-      {areActionsFixed && footer}
+      {areActionsFixed && <View style={[styles.ruleAbove, edge]}>{footer}</View>}
     </View>
   );
 }
@@ -41,6 +44,8 @@ export function PaywallLayout({ children, closeButton, actions }: PaywallLayoutP
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   topBar: { alignItems: 'flex-end', paddingHorizontal: spacing.xl, paddingTop: spacing.sm },
+  ruleBelow: { borderBottomWidth: 1 },
+  ruleAbove: { borderTopWidth: 1 },
   scrollContent: { flexGrow: 1 },
   column: {
     width: '100%',

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { FREE_INSPECTION_LIMIT } from '@/constants/limits';
 import { spacing } from '@/constants/theme';
+import { useLayout } from '@/hooks/useLayout';
 
 import { BrandMark } from '../ui/BrandMark';
 import { ListRow } from '../ui/ListRow';
@@ -10,14 +11,21 @@ import { Text } from '../ui/Text';
 /** Keeps the headline's longest word on one line of a 320 pt screen. */
 const HEADLINE_MAX_FONT_SCALE = 1.5;
 
-function describeFreeUse(freeUseCount: number): string {
+function describeFreeUse(freeUseCount: number): string[] {
   const remainingCount = FREE_INSPECTION_LIMIT - freeUseCount;
   return remainingCount > 0
-    ? `You have ${remainingCount} of ${FREE_INSPECTION_LIMIT} free inspections left.\nUnlock whenever you are ready.`
-    : `You’ve used your ${FREE_INSPECTION_LIMIT} free inspections.\nThey stay yours to edit and send.`;
+    ? [
+        `You have ${remainingCount} of ${FREE_INSPECTION_LIMIT} free inspections left.`,
+        'Unlock whenever you are ready.',
+      ]
+    : [
+        `You’ve used your ${FREE_INSPECTION_LIMIT} free inspections.`,
+        'They stay yours to edit and send.',
+      ];
 }
 
 export function PaywallOffer({ freeUseCount }: { freeUseCount: number }) {
+  const { isCompact } = useLayout();
   return (
     <>
       <View style={styles.introduction}>
@@ -32,7 +40,7 @@ export function PaywallOffer({ freeUseCount }: { freeUseCount: number }) {
           {'Pay once.\nInspect for life.'}
         </Text>
         <Text color="textSecondary" isCentered>
-          {describeFreeUse(freeUseCount)}
+          {describeFreeUse(freeUseCount).join(isCompact ? ' ' : '\n')}
         </Text>
       </View>
       <ListRow

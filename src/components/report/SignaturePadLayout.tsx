@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ButtonGroup } from '@/components/ui/ButtonGroup';
 import { Header } from '@/components/ui/Header';
-import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { brandColors, lightTheme, radius, sizes, spacing } from '@/constants/theme';
@@ -59,7 +58,12 @@ export function SignaturePadLayout({ title, subtitle, onSave, children }: Signat
           title={title}
           subtitle={subtitle}
           trailing={
-            <IconButton icon="refresh" label="Clear" isDisabled={!hasStrokes} onPress={clearPad} />
+            <Button
+              variant="dangerLink"
+              label="Clear"
+              isDisabled={!hasStrokes}
+              onPress={clearPad}
+            />
           }
         />
       }

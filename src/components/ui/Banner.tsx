@@ -20,10 +20,10 @@ interface BannerProps {
 
 export function Banner({ title, message, tone = 'info', icon, action }: BannerProps) {
   const theme = useTheme();
-  const { isCompact, isNarrow } = useLayout();
+  const { isNarrow } = useLayout();
   const { tint, onTint } = getToneColors(theme, tone);
   const contentColor = tone === 'info' ? theme.colors.text : onTint;
-  const isActionBelow = isCompact || message !== undefined;
+  const isActionBelow = isNarrow || message !== undefined;
   const actionButton = action && (
     <Touchable label={action.label} onPress={() => action.onPress()} style={styles.action}>
       <Text variant="bodyStrong" style={{ color: onTint }}>

@@ -1,9 +1,10 @@
 import { StyleSheet } from 'react-native';
 
-import { radius, spacing, type Theme } from '@/constants/theme';
+import { sizes, spacing, type Theme } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -62,7 +63,7 @@ export function Chip({
       onPress={() => onPress()}
       style={[styles.chip, { backgroundColor, borderColor }]}
     >
-      {icon && <Icon name={icon} color={contentColor} size={18} />}
+      {icon && <InlineIcon name={icon} color={contentColor} size={18} />}
       <Text variant="label" style={{ color: contentColor }}>
         {label}
       </Text>
@@ -79,7 +80,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingHorizontal: spacing.lg - 2,
     paddingVertical: spacing.xs,
-    borderRadius: radius.pill,
+    borderRadius: sizes.touchTarget / 2,
     borderWidth: 1,
   },
 });

@@ -3,8 +3,9 @@ import { BackHandler, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radius, spacing } from '@/constants/theme';
+import { FOOTER_MAX_FONT_SCALE, radius, spacing } from '@/constants/theme';
 import type { DialogText } from '@/contexts/dialogContext';
+import { MaxFontScaleContext } from '@/contexts/maxFontScaleContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLayout } from '@/hooks/useLayout';
 import { useTheme } from '@/hooks/useTheme';
@@ -39,24 +40,31 @@ export function Dialog({ title, message, tone = 'info', icon, onDismiss, childre
   return (
     <Animated.View
       entering={FadeIn.duration(120)}
-      style={[StyleSheet.absoluteFill, { backgroundColor: theme.colors.scrim }]}
+      style={[
+        StyleSheet.absoluteFill,
+        styles.backdrop,
+        {
+          backgroundColor: theme.colors.scrim,
+          paddingTop: insets.top + spacing.sm,
+          paddingBottom: insets.bottom + spacing.sm,
+        },
+      ]}
     >
-      <ScrollView
-        contentContainerStyle={[
-          styles.backdrop,
-          { paddingTop: insets.top + spacing.lg, paddingBottom: insets.bottom + spacing.lg },
+      <View
+        role="alertdialog"
+        aria-modal
+        aria-label={title}
+        aria-live="assertive"
+        onAccessibilityEscape={onDismiss}
+        style={[
+          styles.dialog,
+          { backgroundColor: theme.colors.surface, maxWidth: DIALOG_WIDTH * fontScale },
         ]}
       >
-        <View
-          role="alertdialog"
-          aria-modal
-          aria-label={title}
-          aria-live="assertive"
-          onAccessibilityEscape={onDismiss}
-          style={[
-            styles.dialog,
-            { backgroundColor: theme.colors.surface, maxWidth: DIALOG_WIDTH * fontScale },
-          ]}
+        <ScrollView
+          alwaysBounceVertical={false}
+          persistentScrollbar
+          contentContainerStyle={styles.content}
         >
           {!isNarrow && !isShort && (
             <IconDisc
@@ -71,26 +79,27 @@ export function Dialog({ title, message, tone = 'info', icon, onDismiss, childre
           <Text color="textSecondary" isCentered>
             {message}
           </Text>
-          <View style={styles.buttons}>{children}</View>
-        </View>
-      </ScrollView>
+          <View style={styles.buttons}>
+            <MaxFontScaleContext value={FOOTER_MAX_FONT_SCALE}>{children}</MaxFontScaleContext>
+          </View>
+        </ScrollView>
+      </View>
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
   backdrop: {
-    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.lg,
   },
   dialog: {
     width: '100%',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.lg + spacing.xs,
+    flexShrink: 1,
+    overflow: 'hidden',
     borderRadius: radius.card + spacing.xs,
   },
+  content: { alignItems: 'center', gap: spacing.md, padding: spacing.lg + spacing.xs },
   buttons: { alignSelf: 'stretch', gap: spacing.sm, marginTop: spacing.sm },
 });

@@ -51,6 +51,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.md,
+    padding: spacing.sm,
   },
   padded: { paddingVertical: spacing.xl },
 });

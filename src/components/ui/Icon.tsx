@@ -3,7 +3,7 @@ import type { ComponentProps } from 'react';
 
 export type IconName = ComponentProps<typeof Ionicons>['name'];
 
-interface IconProps {
+export interface IconProps {
   name: IconName;
   color: string;
   size?: number;

@@ -10,6 +10,7 @@ import { Banner } from './Banner';
 
 const TITLE = 'Your latest changes are not saved yet';
 const ADVICE = 'This device may be full. Keep Tankside open and free up some space.';
+const SHORT_ADVICE = 'Free up some space.';
 
 export function SaveFailureBanner() {
   const { storage } = useStores();
@@ -18,10 +19,8 @@ export function SaveFailureBanner() {
   const { isCompact, isShort } = useLayout();
   if (!hasWriteFailed) return null;
   // The banner does not scroll, so it says less where it would leave no room for the content.
-  const text =
-    isCompact || isShort
-      ? { title: `${TITLE}. Free up some space.` }
-      : { title: TITLE, message: ADVICE };
+  const advice = isCompact ? SHORT_ADVICE : ADVICE;
+  const text = isShort ? { title: `${TITLE}. ${SHORT_ADVICE}` } : { title: TITLE, message: advice };
   return (
     <View style={styles.container}>
       <Banner

@@ -5,7 +5,7 @@ import type { ItemStatus } from '@/domain/inspection';
 import { convertToItemStatus, STATUS_LABELS, type OverallResult } from '@/domain/result';
 import { useTheme } from '@/hooks/useTheme';
 
-import { Icon } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { Row } from './Row';
 import { Text } from './Text';
 
@@ -23,7 +23,7 @@ export function StatusBadge({ status }: { status: ItemStatus | OverallResult }) 
   const { solid, onSolid } = useTheme().statusColors[itemStatus];
   return (
     <Row gap="xs" style={[styles.badge, { backgroundColor: solid }]}>
-      <Icon name={STATUS_ICONS[itemStatus]} color={onSolid} size={17} />
+      <InlineIcon name={STATUS_ICONS[itemStatus]} color={onSolid} size={17} />
       <Text variant="label" style={{ color: onSolid }}>
         {STATUS_LABELS[status]}
       </Text>

@@ -3,7 +3,8 @@ import { StyleSheet } from 'react-native';
 import { radius, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { Row } from './Row';
 import { Text } from './Text';
 
@@ -19,7 +20,7 @@ export function Tag({ label, icon, colors }: TagProps) {
   const { tint, onTint } = colors ?? theme.statusColors.na;
   return (
     <Row gap="xs" style={[styles.tag, { backgroundColor: tint }]}>
-      {icon && <Icon name={icon} color={onTint} size={15} />}
+      {icon && <InlineIcon name={icon} color={onTint} size={15} />}
       <Text variant={icon ? 'secondary' : 'label'} style={{ color: onTint }}>
         {label}
       </Text>

@@ -19,7 +19,7 @@ export function Text({ variant = 'body', color = 'text', isCentered, style, ...p
       maxFontSizeMultiplier={maxFontScale}
       style={[
         typography[variant],
-        { color: colors[color], flexShrink: 1 },
+        { color: colors[color], flexShrink: 1, minWidth: 0 },
         isCentered && { textAlign: 'center' },
         style,
       ]}
