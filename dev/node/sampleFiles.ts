@@ -11,6 +11,7 @@ import {
   type SampleScene,
 } from '../sample/sampleImages';
 import { SAMPLE_LOGO_PATH } from '../sample/sampleInspection';
+import { createResizePipeline } from './sharpImageProcessor';
 
 /** A JPEG as the app stores it. */
 export interface StoredPhoto {
@@ -20,12 +21,8 @@ export interface StoredPhoto {
 }
 
 export async function encodeStoredPhoto(image: sharp.Sharp): Promise<StoredPhoto> {
-  const { maxEdge, quality } = PHOTO_OPTIONS;
-  const { data, info } = await image
-    .autoOrient()
-    .resize(maxEdge, maxEdge, { fit: 'inside', withoutEnlargement: true })
-    .jpeg({ quality: Math.round(quality * 100) })
-    .toBuffer({ resolveWithObject: true });
+  const pipeline = createResizePipeline(image, PHOTO_OPTIONS);
+  const { data, info } = await pipeline.toBuffer({ resolveWithObject: true });
   return { base64: data.toString('base64'), width: info.width, height: info.height };
 }
 

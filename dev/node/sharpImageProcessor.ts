@@ -6,8 +6,11 @@ import sharp from 'sharp';
 
 import type { ImageProcessor, ResizeOptions } from '@/services/images/imageProcessor';
 
-function createPipeline(uri: string, { maxEdge, quality, format }: ResizeOptions) {
-  const resized = sharp(fileURLToPath(uri))
+export function createResizePipeline(
+  image: sharp.Sharp,
+  { maxEdge, quality, format }: ResizeOptions,
+) {
+  const resized = image
     .autoOrient()
     .resize(maxEdge, maxEdge, { fit: 'inside', withoutEnlargement: true });
   return format === 'png' ? resized.png() : resized.jpeg({ quality: Math.round(quality * 100) });
@@ -17,11 +20,16 @@ export function createSharpImageProcessor(temporaryDirectory: string): ImageProc
   return {
     async resizeImage(uri, options) {
       const outputPath = path.join(temporaryDirectory, `${randomUUID()}.${options.format}`);
-      const { width, height } = await createPipeline(uri, options).toFile(outputPath);
+      const { width, height } = await createResizePipeline(
+        sharp(fileURLToPath(uri)),
+        options,
+      ).toFile(outputPath);
       return { uri: pathToFileURL(outputPath).href, width, height };
     },
     async encodeImage(uri, options) {
-      return (await createPipeline(uri, options).toBuffer()).toString('base64');
+      return (await createResizePipeline(sharp(fileURLToPath(uri)), options).toBuffer()).toString(
+        'base64',
+      );
     },
   };
 }
