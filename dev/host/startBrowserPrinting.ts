@@ -1,14 +1,11 @@
-import { chromium } from '@playwright/test';
-
-import { findChromium } from '../node/findChromium';
-import { printHtmlToPdf } from '../node/printHtmlToPdf';
+import { launchChromium, printHtmlToPdf } from '../node/printHtmlToPdf';
 import type { DevPorts } from './devPorts';
 import { startPrintServer } from './printServer';
 
 /** Resolves with a function that stops the server and Chromium. */
 export async function startBrowserPrinting(ports: DevPorts) {
   // The caller handles signals: Playwright's own handler would exit before the other children end.
-  const browser = await chromium.launch({ executablePath: findChromium(), handleSIGINT: false });
+  const browser = await launchChromium({ handleSIGINT: false });
   const server = await startPrintServer({
     port: ports.print,
     allowedOrigins: [`http://localhost:${ports.app}`, `http://127.0.0.1:${ports.app}`],

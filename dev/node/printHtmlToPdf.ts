@@ -3,15 +3,15 @@ import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 
-import { chromium, type Browser } from '@playwright/test';
+import { chromium, type Browser, type LaunchOptions } from '@playwright/test';
 
 import type { Printer } from '@/services/print/printer';
 
 import { findChromium } from './findChromium';
 
 /** One browser serves any number of prints. The caller closes it. */
-export function launchChromium(): Promise<Browser> {
-  return chromium.launch({ executablePath: findChromium() });
+export function launchChromium(options?: LaunchOptions): Promise<Browser> {
+  return chromium.launch({ executablePath: findChromium(), ...options });
 }
 
 /** Prints as Android does: US Letter, no margins, no JavaScript and no network. */
