@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { generateReport, getButton, openTab } from './support/jobSteps';
+import { chooseBackup, generateReport, getButton, openTab } from './support/jobSteps';
 import { openApp } from './support/openApp';
 import { downloadFile, listPdfImageEncodings, readPdfText } from './support/pdf';
 
@@ -18,11 +18,7 @@ test('a backup restores on a new phone, which prints the report with its photos'
   const newPhone = await browser.newPage();
   await openApp(newPhone);
   await getButton(newPhone, 'Restore from a backup').click();
-  const [chooser] = await Promise.all([
-    newPhone.waitForEvent('filechooser'),
-    getButton(newPhone, 'Choose backup file').click(),
-  ]);
-  await chooser.setFiles(backup.path);
+  await chooseBackup(newPhone, backup.path);
   await getButton(newPhone, 'Restore').click();
   await expect(newPhone.getByText('5 inspections restored.')).toBeVisible();
   await getButton(newPhone, 'OK').click();

@@ -1,6 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 
 import {
+  BAFFLE_LABEL,
   completeFirstRun,
   createInspection,
   fillField,
@@ -18,17 +19,16 @@ import {
 import { openApp, setDevSettings } from './support/openApp';
 import { downloadFile, listPdfImageEncodings, readPdfPages, readPdfText } from './support/pdf';
 
-const ITEM_LABEL = 'Outlet baffle in place and sound';
 const NOTE = 'Baffle is <b>gone</b> & the "tee" is cracked.';
 /** The app promises to store typed text within this time. */
 const TEXT_FLUSH_MS = 500;
 
 async function recordFailureWithTwoPhotos(page: Page): Promise<void> {
-  await page.getByRole('radio', { name: `Fail: ${ITEM_LABEL}` }).click();
-  await fillField(page, `Note: ${ITEM_LABEL}`, NOTE);
+  await page.getByRole('radio', { name: `Fail: ${BAFFLE_LABEL}` }).click();
+  await fillField(page, `Note: ${BAFFLE_LABEL}`, NOTE);
   for (const photoNumber of [1, 2]) {
-    await getButton(page, `Take photo: ${ITEM_LABEL}`).click();
-    await getButton(page, `Photo ${photoNumber}: ${ITEM_LABEL}`).waitFor();
+    await getButton(page, `Take photo: ${BAFFLE_LABEL}`).click();
+    await getButton(page, `Photo ${photoNumber}: ${BAFFLE_LABEL}`).waitFor();
   }
 }
 
@@ -99,11 +99,11 @@ test.describe('with a new inspection', () => {
   });
 
   test('a note that is still being typed survives a reload', async ({ page }) => {
-    await getField(page, `Note: ${ITEM_LABEL}`).pressSequentially(NOTE);
+    await getField(page, `Note: ${BAFFLE_LABEL}`).pressSequentially(NOTE);
 
     await reopenInspectionAfterReload(page);
 
-    await expect(getField(page, `Note: ${ITEM_LABEL}`)).toHaveValue(NOTE);
+    await expect(getField(page, `Note: ${BAFFLE_LABEL}`)).toHaveValue(NOTE);
   });
 
   test('photos taken before a reload print after it', async ({ page }) => {

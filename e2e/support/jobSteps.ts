@@ -1,4 +1,4 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type FileChooser, type Locator, type Page } from '@playwright/test';
 
 import { downloadFile } from './pdf';
 
@@ -13,6 +13,8 @@ export const PROPERTY = {
   clientName: 'Marisol Peña',
   clientEmail: 'marisol@example.com',
 };
+
+export const BAFFLE_LABEL = 'Outlet baffle in place and sound';
 
 type NewInspection = typeof PROPERTY & { systemType: string; codePack: string };
 
@@ -105,4 +107,12 @@ export async function openMailComposer(page: Page): Promise<Locator> {
   const composer = page.getByRole('dialog', { name: 'New message' });
   await composer.waitFor();
   return composer;
+}
+
+export async function chooseBackup(page: Page, file: Parameters<FileChooser['setFiles']>[0]) {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    getButton(page, 'Choose backup file').click(),
+  ]);
+  await chooser.setFiles(file);
 }

@@ -1,4 +1,4 @@
-import { fillField, getButton, openTab } from '../support/jobSteps';
+import { BAFFLE_LABEL, fillField, getButton, openTab } from '../support/jobSteps';
 import { setDevSettings } from '../support/openApp';
 import {
   DRAFT_ADDRESS,
@@ -10,8 +10,6 @@ import {
   visitDialog,
   type Tour,
 } from './tour';
-
-const BAFFLE_LABEL = 'Outlet baffle in place and sound';
 
 export const checklistTour: Tour = {
   name: 'checklist',

@@ -1,20 +1,10 @@
-import type { FileChooser, Page } from '@playwright/test';
-
-import { getButton, openTab } from '../support/jobSteps';
+import { chooseBackup, getButton, openTab } from '../support/jobSteps';
 import { setDevSettings } from '../support/openApp';
 import { downloadFile } from '../support/pdf';
 import { findText, pressButton, visitDialog, type Tour } from './tour';
 
 const INVALID_BACKUP = { name: 'notes.zip', mimeType: 'application/zip', buffer: Buffer.from('x') };
 const DAYS_WITHOUT_BACKUP = 40;
-
-async function chooseBackup(page: Page, file: Parameters<FileChooser['setFiles']>[0]) {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    pressButton(page, 'Choose backup file'),
-  ]);
-  await chooser.setFiles(file);
-}
 
 export const backupTour: Tour = {
   name: 'backup',
