@@ -1,10 +1,10 @@
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+
 import { editRecord, listImagePaths } from '@/domain/inspectionEdits';
 
 import { backUpDevice, createDevice, listAddresses, restoreZip } from '../support/backups';
 import { attachPhoto, buildInspection } from '../support/builders';
-
-const MINUTE_MS = 60 * 1000;
-const HOUR_MS = 60 * MINUTE_MS;
+import { shiftClock } from '../support/fakeClock';
 
 let inspection;
 let phone;
@@ -18,7 +18,6 @@ async function syncDevices(...devices) {
   }
 }
 
-const advanceClock = (milliseconds) => jest.setSystemTime(Date.now() + milliseconds);
 const editAddress = ({ stores }, address) =>
   stores.inspections.editInspection(inspection.id, (current) =>
     editRecord(current, 'details', { address }),
@@ -33,7 +32,7 @@ beforeEach(async () => {
   tablet.services.cloudSync.connection.account = phone.services.cloudSync.connection.account;
   await syncDevices(phone, tablet);
   zip = await backUpDevice(phone);
-  advanceClock(24 * HOUR_MS);
+  shiftClock(24 * millisecondsInHour);
 });
 
 describe.each(['merge', 'replace'])('%s', (mode) => {
@@ -57,23 +56,23 @@ describe.each(['merge', 'replace'])('%s', (mode) => {
   test('an earlier deletion that has not been pulled does not apply', async () => {
     await tablet.stores.inspections.deleteInspection(inspection.id);
     await syncDevices(tablet);
-    advanceClock(MINUTE_MS);
+    shiftClock(millisecondsInMinute);
     await restoreAndSync();
     expect([listAddresses(phone), listAddresses(tablet)]).toEqual([['Restored'], ['Restored']]);
   });
 
   test('a local deletion with a timestamp far in the future does not apply', async () => {
-    advanceClock(100 * HOUR_MS);
+    shiftClock(100 * millisecondsInHour);
     await phone.stores.inspections.deleteInspection(inspection.id);
     await syncDevices(phone);
-    advanceClock(-100 * HOUR_MS);
+    shiftClock(-100 * millisecondsInHour);
     await restoreAndSync();
     expect(listAddresses(phone)).toEqual(['Restored']);
   });
 
   test('another device’s newer edits beat the restored fields', async () => {
     await editAddress(tablet, 'Edited on the tablet');
-    advanceClock(HOUR_MS);
+    shiftClock(millisecondsInHour);
     await phone.stores.inspections.deleteInspection(inspection.id);
     await restoreAndSync();
     expect(listAddresses(phone)).toEqual(['Edited on the tablet']);
@@ -88,7 +87,7 @@ describe.each(['merge', 'replace'])('%s', (mode) => {
 
   test('a deletion a minute later applies, on a device that has not pulled the restore', async () => {
     await restoreZip(phone, zip, mode);
-    advanceClock(MINUTE_MS);
+    shiftClock(millisecondsInMinute);
     await tablet.stores.inspections.deleteInspection(inspection.id);
     await syncDevices(phone, tablet, phone);
     expect([listAddresses(phone), listAddresses(tablet)]).toEqual([[], []]);
@@ -97,7 +96,7 @@ describe.each(['merge', 'replace'])('%s', (mode) => {
   test('a deletion right after the restore does not discard another device’s later edit', async () => {
     await restoreZip(phone, zip, mode);
     await phone.stores.inspections.deleteInspection(inspection.id);
-    advanceClock(MINUTE_MS);
+    shiftClock(millisecondsInMinute);
     await editAddress(tablet, 'Edited on the tablet');
     await syncDevices(phone, tablet, phone);
     expect(listAddresses(phone)).toEqual(['Edited on the tablet']);

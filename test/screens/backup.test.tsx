@@ -1,12 +1,11 @@
 import { screen } from '@testing-library/react-native';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import { rejectOnAbort } from '@/services/abort';
 
 import { attachPhoto, buildInspection, seedRecords } from '../support/builders';
 import { createTestServices } from '../support/createTestServices';
 import { launchApp, pressButton, pressTab, renderApp } from '../support/renderApp';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 async function startBackup() {
   await pressTab('Settings');
@@ -97,7 +96,7 @@ test('the list has no reminder for recent work', async () => {
 
 test('the reminder for 30-day-old work leads to a backup, which clears it', async () => {
   const inspections = [buildInspection()];
-  jest.setSystemTime(Date.now() + 31 * DAY_MS);
+  jest.setSystemTime(Date.now() + 31 * millisecondsInDay);
   await renderApp({ inspections });
   await pressButton('Back up');
   await pressButton('Back up now');

@@ -1,14 +1,14 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 import { CAPTURE_TIMEOUT_MS, capturePosition } from '@/services/location/capturePosition';
 
 import { createTestServices } from '../support/createTestServices';
-
-const HOUR_MS = 3_600_000;
 
 const buildCachedFix = () => ({
   latitude: 1,
   longitude: 2,
   accuracyM: 5,
-  timestampMs: Date.now() - HOUR_MS,
+  timestampMs: Date.now() - millisecondsInHour,
 });
 
 const resolveAfter = (delayMs: number, value: unknown) =>

@@ -5,12 +5,13 @@ import { loadAppStores } from '@/stores/loadAppStores';
 
 import { buildInspection, seedRecords } from './builders';
 import { createTestServices } from './createTestServices';
+import { installFakeClock } from './fakeClock';
 import { testViews } from './testViews';
 
 configure({ asyncUtilTimeout: 3000 });
 
-// Navigators update state from timers. With fake ones, time passes only when a test advances it.
-beforeEach(() => jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] }));
+// Navigators update state from timers.
+installFakeClock();
 
 /** Lets the promises of the in-memory services resolve, and renders the result. */
 export function flushPromises() {

@@ -1,3 +1,5 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 import { listApplicableItems } from '@/domain/checklist';
 import { applyTemplate } from '@/domain/checklistEdits';
 import { editRecord } from '@/domain/inspectionEdits';
@@ -10,16 +12,9 @@ import {
   findItem,
   genericPack,
 } from '../support/builders';
+import { installFakeClock, shiftClock } from '../support/fakeClock';
 import { createCloudAccount } from '../support/simulatedCloud';
-import {
-  createDevice,
-  createSyncedPair,
-  installFakeClock,
-  shiftClock,
-  syncInTurn,
-} from './support/testDevice';
-
-const HOUR_MS = 3_600_000;
+import { createDevice, createSyncedPair, syncInTurn } from './support/testDevice';
 
 installFakeClock();
 
@@ -50,7 +45,7 @@ test('a device whose clock is an hour slow keeps an edit made after its pull', a
   const { phone, tablet, id } = await createSyncedPair();
   await phone.editInspection(id, setNotes('From the phone'));
   await syncInTurn(phone, tablet);
-  shiftClock(-HOUR_MS);
+  shiftClock(-millisecondsInHour);
   await tablet.editInspection(id, setNotes('Corrected on the tablet'));
   await syncInTurn(tablet, phone);
   expect((await phone.readInspection(id)).siteNotes.text).toBe('Corrected on the tablet');
@@ -120,7 +115,7 @@ describe('a first profile typed on a new tablet', () => {
     for (const path of Object.values(IMAGES)) await phone.files.writeText(path, path);
     phone.stores.profile.setValue(buildProfile({ ...IMAGES, phone: '512-555-0100' }));
     await phone.enableSync();
-    shiftClock(HOUR_MS);
+    shiftClock(millisecondsInHour);
     tablet.stores.profile.setValue(buildProfile({ company: 'Typed on the tablet' }));
   });
 

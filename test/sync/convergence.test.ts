@@ -1,9 +1,11 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import * as fc from 'fast-check';
 
 import { listImagePaths } from '@/domain/inspectionEdits';
 import { editProfile, listProfileImagePaths } from '@/domain/profile';
 
 import { buildInspection, buildProfile } from '../support/builders';
+import { installFakeClock } from '../support/fakeClock';
 import { createCloudAccount } from '../support/simulatedCloud';
 import { createEditLog, takeSnapshot } from './support/editLog';
 import {
@@ -12,11 +14,10 @@ import {
   SAVED_NOTE_EDITS,
   smallPack,
 } from './support/historyEdits';
-import { createDevice, installFakeClock, syncInTurn } from './support/testDevice';
+import { createDevice, syncInTurn } from './support/testDevice';
 
-const HOUR_MS = 3_600_000;
 const START_TIME_MS = Date.parse('2027-01-08T15:00:00Z');
-const SETTLING_ROUND_COUNT = 3;
+const FINAL_SYNC_ROUND_COUNT = 3;
 
 installFakeClock();
 
@@ -51,7 +52,7 @@ const actionArbitrary = fc.oneof(
 );
 
 const historyArbitrary = fc.record({
-  clockOffsetsMs: fc.array(fc.constantFrom(0, -HOUR_MS, HOUR_MS, 40), {
+  clockOffsetsMs: fc.array(fc.constantFrom(0, -millisecondsInHour, millisecondsInHour, 40), {
     minLength: 3,
     maxLength: 3,
   }),
@@ -150,7 +151,7 @@ async function playHistory({ clockOffsetsMs, steps }) {
   }
 
   for (const device of devices) device.network.setOnline(true);
-  for (let round = 0; round < SETTLING_ROUND_COUNT; round += 1) await syncInTurn(...devices);
+  for (let round = 0; round < FINAL_SYNC_ROUND_COUNT; round += 1) await syncInTurn(...devices);
   return { devices, editLog };
 }
 

@@ -3,14 +3,8 @@ import { deletePhoto, editPhoto } from '@/domain/photoEdits';
 import { UNUSED_IMAGE_RETENTION_DAYS } from '@/stores/sync/imageTransfer';
 
 import { attachPhoto, buildInspection, genericPack } from '../support/builders';
-import {
-  createDevice,
-  createSyncedPair,
-  installFakeClock,
-  listCloudPaths,
-  shiftClock,
-  syncInTurn,
-} from './support/testDevice';
+import { installFakeClock, shiftClock } from '../support/fakeClock';
+import { createDevice, createSyncedPair, listCloudPaths, syncInTurn } from './support/testDevice';
 
 const PAST_RETENTION_MS = (UNUSED_IMAGE_RETENTION_DAYS + 1) * 86_400_000;
 const IMAGE_PATTERN = /\.jpg$/;

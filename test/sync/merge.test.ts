@@ -10,7 +10,7 @@ import {
   buildProfile,
   findItem,
 } from '../support/builders';
-import { installFakeClock, shiftClock } from './support/testDevice';
+import { installFakeClock, shiftClock } from '../support/fakeClock';
 
 installFakeClock();
 

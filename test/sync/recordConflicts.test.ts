@@ -18,7 +18,7 @@ import {
   findItem,
   genericPack,
 } from '../support/builders';
-import { installFakeClock, shiftClock } from './support/testDevice';
+import { installFakeClock, shiftClock } from '../support/fakeClock';
 
 installFakeClock();
 

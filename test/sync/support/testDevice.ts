@@ -99,14 +99,3 @@ export async function createSyncedPair(inspection = buildInspection()) {
 export function listCloudPaths(account, pattern) {
   return Array.from(account.contents.keys()).filter((path) => pattern.test(path));
 }
-
-export function installFakeClock() {
-  beforeEach(() =>
-    jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] }),
-  );
-  afterEach(() => jest.useRealTimers());
-}
-
-export function shiftClock(offsetMs) {
-  jest.setSystemTime(Date.now() + offsetMs);
-}
