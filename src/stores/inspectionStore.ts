@@ -8,6 +8,7 @@ import {
 import { createDeletionMarker, listImagePaths } from '@/domain/inspectionEdits';
 import type { FileStore } from '@/services/files/fileStore';
 
+import { createTaskQueue } from './createTaskQueue';
 import { deleteInspectionFiles, queueImageCleanup } from './fileCleanup';
 import type { InspectionIndex } from './inspectionIndex';
 import type { RecordKeys } from './persistence/recordKeys';
@@ -55,7 +56,7 @@ export function createInspectionStore({
 }: Dependencies): InspectionStore {
   const openInspections = createStore<Record<string, StoredInspection | null>>(() => ({}));
   const openCounts = new Map<string, number>();
-  let lastTask: Promise<unknown> = Promise.resolve();
+  const queueTask = createTaskQueue();
 
   async function readFromStorage(id: string): Promise<StoredInspection | null> {
     const result = await storage
@@ -72,11 +73,9 @@ export function createInspectionStore({
 
   /** Tasks run one at a time, so that no write lands between a task's read and its own write. */
   function runWithInspection<T>(id: string, task: (current: StoredInspection | null) => T) {
-    const result = lastTask.then(async () =>
+    return queueTask(async () =>
       task(openInspections.getState()[id] ?? (await readFromStorage(id))),
     );
-    lastTask = result.catch(() => undefined);
-    return result;
   }
 
   function writeInspection(previous: StoredInspection | null, next: StoredInspection | null): void {

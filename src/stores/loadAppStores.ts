@@ -20,6 +20,7 @@ import { loadEntitlementStore, type EntitlementStore } from './entitlementStore'
 import { queueImageCleanup, resumeFileCleanup } from './fileCleanup';
 import { loadInspectionIndex, type InspectionIndex } from './inspectionIndex';
 import { createInspectionStore, type InspectionStore } from './inspectionStore';
+import { listKeySuffixes } from './persistence/listKeySuffixes';
 import { loadPersistedValue, type PersistedValue } from './persistence/persistedValue';
 import { loadRecordKeys, type RecordKeys } from './persistence/recordKeys';
 import { createStorage, type Storage } from './persistence/storage';
@@ -68,14 +69,15 @@ export async function loadAppStores({
     loadRecordKeys(storage),
     keyValueStore.getAllKeys(),
   ]);
-  const listKeySuffixes = (prefix: string) =>
-    storedKeys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
 
   const [index, codePacks, profile, savedNotes, settings, photoTarget] = await Promise.all([
-    loadInspectionIndex(storage, keys, listKeySuffixes(keys.inspectionPrefix), (inspection) =>
-      resumeFileCleanup(storage, files, inspection),
+    loadInspectionIndex(
+      storage,
+      keys,
+      listKeySuffixes(storedKeys, keys.inspectionPrefix),
+      (inspection) => resumeFileCleanup(storage, files, inspection),
     ),
-    loadCodePackStore(storage, listKeySuffixes(CODE_PACK_KEY_PREFIX)),
+    loadCodePackStore(storage, listKeySuffixes(storedKeys, CODE_PACK_KEY_PREFIX)),
     loadPersistedValue(storage, {
       key: keys.profile,
       schema: profileSchema.nullable(),

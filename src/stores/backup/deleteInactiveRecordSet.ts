@@ -7,10 +7,10 @@ import { listProfileImagePaths, profileSchema } from '@/domain/profile';
 import type { Services } from '@/services/services';
 
 import { deleteInspectionFiles } from '../fileCleanup';
+import { listKeySuffixes } from '../persistence/listKeySuffixes';
 import { loadPersistedValue } from '../persistence/persistedValue';
 import { createRecordKeys, loadRecordKeys, type RecordKeys } from '../persistence/recordKeys';
 import type { Storage } from '../persistence/storage';
-import { listKeySuffixes } from './listKeySuffixes';
 
 /** Names the old and the new record set from the start of a restore until one is deleted. */
 export const RESTORE_JOURNAL_KEY = 'restore-journal';
@@ -28,7 +28,7 @@ async function readReferences(
     defaultValue: null,
   });
   const imagePaths = new Set(listProfileImagePaths(profile.getState()));
-  const ids = new Set(await listKeySuffixes(keyValueStore, keys.inspectionPrefix));
+  const ids = new Set(listKeySuffixes(await keyValueStore.getAllKeys(), keys.inspectionPrefix));
   const unreadableDirectories: string[] = [];
   for (const id of ids) {
     const result = await storage.readValue(keys.inspectionPrefix + id, storedInspectionSchema);
@@ -67,7 +67,7 @@ export async function deleteInactiveRecordSet(
   for (const id of inactive.ids) {
     if (!active.ids.has(id)) await deleteInspectionFiles(files, id);
   }
-  const suffixes = await listKeySuffixes(keyValueStore, inactiveKeys.prefix);
+  const suffixes = listKeySuffixes(await keyValueStore.getAllKeys(), inactiveKeys.prefix);
   await keyValueStore.multiRemove(suffixes.map((suffix) => inactiveKeys.prefix + suffix));
   await keyValueStore.removeItem(RESTORE_JOURNAL_KEY);
 }

@@ -9,11 +9,11 @@ import { processSequentially, scaleProgress } from '@/services/backup/staging';
 
 import { loadInspectionIndex } from '../inspectionIndex';
 import type { AppStores } from '../loadAppStores';
+import { listKeySuffixes } from '../persistence/listKeySuffixes';
 import type { RecordKeys } from '../persistence/recordKeys';
 import { createStorage } from '../persistence/storage';
 import { decodeStoredValue } from '../persistence/storedValue';
 import type { StorageServices } from './deleteInactiveRecordSet';
-import { listKeySuffixes } from './listKeySuffixes';
 
 export type RestoreMode = 'merge' | 'replace';
 
@@ -83,7 +83,7 @@ export async function writeRecordSet(
     imagePaths.push(...listImagePaths(result));
   }
 
-  const otherKeys = (await listKeySuffixes(keyValueStore, keys.prefix))
+  const otherKeys = listKeySuffixes(await keyValueStore.getAllKeys(), keys.prefix)
     .map((suffix) => keys.prefix + suffix)
     .filter((key) => !restoredKeys.has(key));
   await processSequentially(otherKeys, scaleProgress(options, 0, 0.2), carryOverValue);
@@ -96,7 +96,7 @@ export async function writeRecordSet(
   await storage.writeValue(toNewKey(stores.profile.key), profile);
   await storage.writeValue(toNewKey(stores.savedNotes.key), savedNotes);
 
-  const ids = await listKeySuffixes(keyValueStore, newKeys.inspectionPrefix);
+  const ids = listKeySuffixes(await keyValueStore.getAllKeys(), newKeys.inspectionPrefix);
   await loadInspectionIndex(storage, newKeys, ids);
   if (!(await storage.flushWrites())) {
     throw new Error(`Writing the index of record set "${newKeys.prefix}" failed`);
