@@ -10,11 +10,10 @@ import {
   buildBackupZip,
   createDevice,
   createTaskOptions,
-  massachusettsPack,
   readBackupJson,
   relaunchDevice,
 } from '../support/backups';
-import { attachPhoto, buildInspection } from '../support/builders';
+import { attachPhoto, buildInspection, massachusettsPack } from '../support/builders';
 
 const inspection = attachPhoto(attachPhoto(buildInspection()));
 const [firstPhotoPath] = listImagePaths(inspection);

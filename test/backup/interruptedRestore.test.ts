@@ -2,14 +2,14 @@ import { listApplicableItems } from '@/domain/checklist';
 import { listImagePaths } from '@/domain/inspectionEdits';
 import { loadAppStores } from '@/stores/loadAppStores';
 
+import { backUpDevice, createDevice, relaunchDevice, restoreZip } from '../support/backups';
 import {
-  backUpDevice,
-  createDevice,
+  answerItem,
+  attachPhoto,
+  buildInspection,
+  buildProfile,
   massachusettsPack,
-  relaunchDevice,
-  restoreZip,
-} from '../support/backups';
-import { answerItem, attachPhoto, buildInspection, buildProfile } from '../support/builders';
+} from '../support/builders';
 
 const WRITE_METHODS = {
   keyValueStore: ['setItem', 'removeItem', 'multiRemove'],

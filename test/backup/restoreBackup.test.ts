@@ -18,7 +18,6 @@ import {
   createTaskOptions,
   editZipEntries,
   listAddresses,
-  massachusettsPack,
   relaunchDevice,
   restoreZip,
   snapshotStorage,
@@ -29,6 +28,7 @@ import {
   buildInspection,
   buildProfile,
   findItem,
+  massachusettsPack,
 } from '../support/builders';
 
 const backedUp = attachPhoto(buildInspection({ address: 'Backed up' }));

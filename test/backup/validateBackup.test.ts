@@ -9,12 +9,11 @@ import {
   editBackupJson,
   editZipEntries,
   extractZip,
-  massachusettsPack,
   readBackupJson,
   restoreZip,
   snapshotStorage,
 } from '../support/backups';
-import { attachPhoto, buildInspection } from '../support/builders';
+import { attachPhoto, buildInspection, massachusettsPack } from '../support/builders';
 
 const inspection = attachPhoto(attachPhoto(buildInspection()));
 const [photoPath] = listImagePaths(inspection);

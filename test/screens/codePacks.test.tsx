@@ -3,8 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { createRegistry, REGISTRY_TIMEOUT_MS } from '@/services/registry/createRegistry';
 import { rejectOnAbort } from '@/services/abort';
 
-import { massachusettsPack } from '../support/backups';
-import { buildInspection, genericPack, texasPack } from '../support/builders';
+import { buildInspection, genericPack, massachusettsPack, texasPack } from '../support/builders';
 import { createTestServices } from '../support/createTestServices';
 import {
   launchApp,

@@ -3,18 +3,14 @@ import { randomUUID } from 'node:crypto';
 
 import { strToU8, unzipSync, zipSync } from 'fflate';
 
-import { codePackSchema } from '@/domain/codePack';
 import { extractBackupFile } from '@/services/backup/extractBackupFile';
 import { cleanUpRestore } from '@/stores/backup/cleanUpRestore';
 import { createBackup } from '@/stores/backup/createBackup';
 import { restoreBackup } from '@/stores/backup/restoreBackup';
 import { loadAppStores } from '@/stores/loadAppStores';
 
-import massachusettsJson from '../../code-packs/registry/massachusetts-2027.1.json';
 import { seedRecords } from './builders';
 import { createTestServices } from './createTestServices';
-
-export const massachusettsPack = codePackSchema.parse(massachusettsJson);
 
 export function createTaskOptions(overrides = {}) {
   return { signal: new AbortController().signal, onProgress() {}, ...overrides };

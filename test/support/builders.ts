@@ -12,9 +12,11 @@ import { loadAppStores } from '@/stores/loadAppStores';
 
 import genericJson from '../../assets/code-packs/generic-2027.1.json';
 import texasJson from '../../assets/code-packs/texas-2027.1.json';
+import massachusettsJson from '../../code-packs/registry/massachusetts-2027.1.json';
 
 export const genericPack = codePackSchema.parse(genericJson);
 export const texasPack = codePackSchema.parse(texasJson);
+export const massachusettsPack = codePackSchema.parse(massachusettsJson);
 
 export const BAFFLE_KEY = 'tank.outlet-baffle';
 export const BAFFLE_LABEL = 'Outlet baffle in place and sound';
