@@ -10,7 +10,7 @@ import { addPhoto, editPhoto } from '@/domain/photoEdits';
 import { createProfile, type Profile } from '@/domain/profile';
 import { setSignature } from '@/domain/signatures';
 
-export interface SampleInspectionOptions {
+interface SampleInspectionOptions {
   id: string;
   pack: CodePack;
   /** One photo record is added for each size. The caller writes the files. */

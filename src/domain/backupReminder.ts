@@ -3,7 +3,7 @@ import { subDays } from 'date-fns/subDays';
 
 import type { InspectionSummary } from './inspectionSummary';
 
-export const BACKUP_REMINDER_DAYS = 30;
+const BACKUP_REMINDER_DAYS = 30;
 
 /** True when an inspection was created or last changed 30 days ago, and no backup followed. */
 export function isBackupOverdue(

@@ -4,7 +4,7 @@ import type { Storage } from './storage';
 
 /** Names the record set in use. A restore writes a new set, then switches with this one key. */
 export const ACTIVE_RECORD_SET_KEY = 'active-record-set';
-export const RECORD_SETS_PREFIX = 'records/';
+const RECORD_SETS_PREFIX = 'records/';
 const INITIAL_RECORD_SET_ID = 'initial';
 
 export interface RecordKeys {

@@ -23,7 +23,7 @@ export const storedProgressSchema = z.object({
   unusedImages: createEntriesSchema(z.object({ key: z.string(), unusedSince: timestampSchema })),
 });
 
-export type StoredProgress = z.infer<typeof storedProgressSchema>;
+type StoredProgress = z.infer<typeof storedProgressSchema>;
 
 export const EMPTY_PROGRESS: StoredProgress = {
   cursor: [],
