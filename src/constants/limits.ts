@@ -6,7 +6,7 @@ export const MAX_NAME_LENGTH = 200;
 export const MAX_ADDRESS_LENGTH = 300;
 export const MAX_SHORT_TEXT_LENGTH = 60;
 export const MAX_REASON_LENGTH = 1000;
-/** Keeps an inspection with a full note on every item under Android's 2 MB limit on one value. */
+/** Every keystroke stores the whole inspection, so its size sets the cost of typing. */
 export const MAX_NOTE_LENGTH = 10_000;
 
 export const FREE_INSPECTION_LIMIT = 3;

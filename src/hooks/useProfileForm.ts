@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import { LOGO_OPTIONS } from '@/constants/limits';
@@ -6,6 +7,7 @@ import { useServices, useStores } from '@/contexts/appContexts';
 import { useDialogs } from '@/contexts/dialogContext';
 import { PROFILE_DIRECTORY } from '@/domain/filePaths';
 import { profileFormSchema, type ProfileFormValues } from '@/domain/forms';
+import { mergeProfiles } from '@/domain/merge';
 import { createProfile, editProfile } from '@/domain/profile';
 
 interface ProfileForm {
@@ -18,7 +20,7 @@ export function useProfileForm(): ProfileForm {
   const { files, images, createId } = useServices();
   const { profile } = useStores();
   const { showMessage } = useDialogs();
-  const storedProfile = profile.getState();
+  const [storedProfile] = useState(profile.getState);
   const storedLogoPath = storedProfile?.logoPath ?? null;
   const storedLogoUri = storedLogoPath && files.getUri(storedLogoPath);
   const form = useForm<ProfileFormValues>({
@@ -53,8 +55,9 @@ export function useProfileForm(): ProfileForm {
       return false;
     }
     const fields = { ...textFields, logoPath };
-    const current = profile.getState();
-    profile.setValue(current ? editProfile(current, fields) : createProfile(fields));
+    const edited = storedProfile ? editProfile(storedProfile, fields) : createProfile(fields);
+    // Sync may have changed another field since the form opened.
+    profile.setValue(mergeProfiles(profile.getState() ?? edited, edited));
     return true;
   }
 

@@ -31,31 +31,43 @@ async function importPhoto(
 }
 
 /** The stored target lists what is left to do, so that the next launch can resume the import. */
+function storeRemainingUris({ photoTarget }: ImportStores, target: PhotoTarget, uris: string[]) {
+  // Another item may have opened the camera meanwhile, and its target must stay.
+  if ((photoTarget.getState()?.itemId ?? target.itemId) !== target.itemId) return;
+  photoTarget.setValue(uris.length > 0 ? { ...target, uris } : null);
+}
+
+/** Deletes the picker's full-size copies, which would outlast the inspection in the cache. */
+export function finishImport(
+  { files }: ImportServices,
+  stores: ImportStores,
+  target: PhotoTarget,
+  urisToRetry: string[] = [],
+): void {
+  storeRemainingUris(stores, target, urisToRetry);
+  for (const uri of target.uris.filter((each) => !urisToRetry.includes(each))) {
+    stores.storage.queueCleanup(() => files.deleteTemporaryFile(uri));
+  }
+}
+
 async function importEachPhoto(
   services: ImportServices,
   stores: ImportStores,
   target: PhotoTarget,
 ): Promise<string[]> {
-  const { photoTarget, storage } = stores;
   const failedUris: string[] = [];
-  // Another item may have opened the camera meanwhile, and its target must stay.
-  const storeRemainingUris = (uris: string[]) => {
-    if ((photoTarget.getState()?.itemId ?? target.itemId) !== target.itemId) return;
-    photoTarget.setValue(uris.length > 0 ? { ...target, uris } : null);
-  };
   for (const [index, uri] of target.uris.entries()) {
-    storeRemainingUris(target.uris.slice(index));
+    storeRemainingUris(stores, target, [...failedUris, ...target.uris.slice(index)]);
     await importPhoto(services, stores, target, uri).catch(() => failedUris.push(uri));
   }
-  storeRemainingUris([]);
-  // The picker's full-size copies would otherwise outlast the inspection in the cache.
-  for (const uri of target.uris.filter((each) => !failedUris.includes(each))) {
-    storage.queueCleanup(() => services.files.deleteTemporaryFile(uri));
-  }
+  finishImport(services, stores, target, failedUris);
   return failedUris;
 }
 
-/** Adds `target.uris` to the item, and resolves with those that failed. */
+/**
+ * Adds `target.uris` to the item, and resolves with those that failed. They stay in the stored
+ * target until a retry or `finishImport`.
+ */
 export function importPhotos(
   services: ImportServices,
   stores: ImportStores,

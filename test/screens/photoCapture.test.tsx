@@ -51,6 +51,22 @@ test('a photo that could not be written is added on retry', async () => {
   expect(queryThumbnails()).toHaveLength(1);
 });
 
+test('a discarded photo is not tried again at the next launch', async () => {
+  const { services } = await renderInspection();
+  jest.spyOn(services.files, 'importFile').mockRejectedValueOnce(new Error('ENOSPC'));
+  await pressButton(CAMERA_BUTTON);
+  await pressButton('Discard');
+  await relaunchApp(services);
+  expect(services.images.resizeImage).toHaveBeenCalledTimes(1);
+});
+
+test('a file that cannot be decoded is not blamed on storage alone', async () => {
+  const { services } = await renderInspection();
+  services.images.resizeImage.mockRejectedValue(new Error('Could not decode the image'));
+  await pressButton(CAMERA_BUTTON);
+  expect(screen.getByText(/one that is not a picture/)).toBeOnTheScreen();
+});
+
 test('a photo taken while the app was terminated reaches its item at the next launch', async () => {
   const { services } = await renderInspection();
   services.camera.takePhoto.mockImplementation(createPendingPromise);

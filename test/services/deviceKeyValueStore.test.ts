@@ -1,3 +1,5 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
 import { deviceKeyValueStore } from '@/services/keyValue/deviceKeyValueStore';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -15,4 +17,11 @@ test('reads a removed key as null', async () => {
   await deviceKeyValueStore.multiRemove(['settings']);
 
   expect(await deviceKeyValueStore.getItem('settings')).toBeNull();
+});
+
+it('hands AsyncStorage no value that Android could not read', async () => {
+  await deviceKeyValueStore.setItem('large', 'x'.repeat(3e6));
+
+  const lengths = AsyncStorage.setItem.mock.calls.map(([, value]) => value.length);
+  expect(Math.max(...lengths)).toBeLessThan(2e6);
 });

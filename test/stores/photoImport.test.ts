@@ -43,6 +43,12 @@ test('the original stays while the photo’s record is not stored', async () => 
   expect(listStoredPaths()).toContainEqual(expect.stringContaining('/cache/'));
 });
 
+test('a photo that could not be stored stays in the target, for the next launch', async () => {
+  jest.spyOn(device.services.files, 'importFile').mockRejectedValue(new Error('ENOSPC'));
+  await importPickedPhoto();
+  expect(device.stores.photoTarget.getState()?.uris).toHaveLength(1);
+});
+
 test('an inspection deleted during the import is left without a file', async () => {
   runBeforeResize(() => device.stores.inspections.deleteInspection(inspection.id));
   await importPickedPhoto();
