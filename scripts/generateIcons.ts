@@ -1,6 +1,7 @@
 import path from 'node:path';
 import sharp from 'sharp';
 
+import { BRAND_MARK } from '../src/constants/brandMark';
 import { brandColors } from '../src/constants/theme';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../assets/icons');
@@ -8,7 +9,7 @@ const IMAGE_SIZE_PX = 1024;
 
 interface IconDefinition {
   fileName: string;
-  /** At 1 the ring spans 67% of the image, as in `BrandMark`. */
+  /** At 1 the ring spans 67% of the image. */
   markScale: number;
   ringColor?: string;
   backgroundColor?: string;
@@ -23,10 +24,10 @@ const ICONS: IconDefinition[] = [
 ];
 
 function drawIcon({ markScale, ringColor = brandColors.orange }: IconDefinition): string {
-  return `<svg xmlns="http://www.w3.org/2000/svg" width="${IMAGE_SIZE_PX}" height="${IMAGE_SIZE_PX}" viewBox="-50 -50 100 100">
+  return `<svg xmlns="http://www.w3.org/2000/svg" width="${IMAGE_SIZE_PX}" height="${IMAGE_SIZE_PX}" viewBox="${BRAND_MARK.viewBox}">
     <g transform="scale(${markScale})" fill="none" stroke-linecap="round" stroke-linejoin="round">
-      <circle r="29" stroke="${ringColor}" stroke-width="9"/>
-      <path d="M-13 1l9 9 17-19" stroke="${brandColors.white}" stroke-width="8"/>
+      <circle r="${BRAND_MARK.ringRadius}" stroke="${ringColor}" stroke-width="${BRAND_MARK.ringWidth}"/>
+      <path d="${BRAND_MARK.checkPath}" stroke="${brandColors.white}" stroke-width="${BRAND_MARK.checkWidth}"/>
     </g>
   </svg>`;
 }
