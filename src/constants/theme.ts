@@ -109,7 +109,7 @@ export type Theme = typeof lightTheme;
 export type ColorName = keyof Theme['colors'];
 export type Tone = 'info' | 'warning' | 'danger' | 'success';
 
-export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const radius = { chip: 8, control: 12, card: 16, pill: 999 };
 export const sizes = {
   touchTarget: 48,
