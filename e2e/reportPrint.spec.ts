@@ -56,7 +56,11 @@ async function listLayoutErrors(page: Page, input: ReportInput, images: ReportIm
   await page.setContent(renderReport(input, images).html);
   return page.evaluate(async () => {
     await document.fonts.ready;
-    const describe = (selector: string, problem: string, hasProblem: (node: Element) => boolean) =>
+    const listProblems = (
+      selector: string,
+      problem: string,
+      hasProblem: (node: Element) => boolean,
+    ) =>
       [...document.querySelectorAll(selector)]
         .filter(hasProblem)
         .map((node) => `${problem}: ${node.textContent?.slice(0, 60)}`);

@@ -23,7 +23,7 @@ export async function deleteInspectionFiles(files: FileStore, id: string): Promi
   await files.deleteDirectory(getReportDirectory(id));
 }
 
-/** Repeats the file deletions that termination may have cut short after `inspection` was stored. */
+/** Repeats the file deletions that termination may have interrupted after `inspection` was stored. */
 export function resumeFileCleanup(
   storage: Storage,
   files: FileStore,

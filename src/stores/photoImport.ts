@@ -37,7 +37,7 @@ function storeRemainingUris({ photoTarget }: ImportStores, target: PhotoTarget, 
   photoTarget.setValue(uris.length > 0 ? { ...target, uris } : null);
 }
 
-/** Deletes the picker's full-size copies, which would outlast the inspection in the cache. */
+/** Deletes the picker's full-size copies, which would otherwise stay in the cache. */
 export function finishImport(
   { files }: ImportServices,
   stores: ImportStores,

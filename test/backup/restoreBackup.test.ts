@@ -109,7 +109,7 @@ describe.each(['merge', 'replace'])('%s', (mode) => {
     expect(await files.listFiles('inspections')).toEqual(listImagePaths(localOnly));
   });
 
-  test('the backup’s copy of an unreadable inspection opens, and the bytes outlast two restores', async () => {
+  test('the backup’s copy of an unreadable inspection opens, and the bytes remain after two restores', async () => {
     const device = await createDevice({ inspections: [backedUp] });
     const zip = await backUpDevice(device);
     await damageValue(device, device.stores.keys.inspectionPrefix + backedUp.id);

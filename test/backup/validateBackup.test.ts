@@ -82,7 +82,7 @@ describe('before extracting', () => {
   });
 });
 
-test('a disk that fills during extraction is not blamed on the file', async () => {
+test('a disk that fills during extraction is reported as noSpace', async () => {
   device.services.archiver.extractArchive = async () => {
     device.services.files.getFreeBytes = async () => 0;
     throw new Error('ENOSPC');

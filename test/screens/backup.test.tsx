@@ -46,7 +46,7 @@ test('a dismissed share sheet does not count as a backup', async () => {
   expect(screen.getByText('No backup yet')).toBeOnTheScreen();
 });
 
-test('saving to a folder counts without a question', async () => {
+test('saving to a directory counts without a confirmation', async () => {
   await renderCreatedBackup();
   await pressButton('Save to a folder');
   expect(screen.getByText('Backup saved')).toBeOnTheScreen();

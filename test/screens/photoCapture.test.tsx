@@ -60,7 +60,7 @@ test('a discarded photo is not tried again at the next launch', async () => {
   expect(services.images.resizeImage).toHaveBeenCalledTimes(1);
 });
 
-test('a file that cannot be decoded is not blamed on storage alone', async () => {
+test('a file that cannot be decoded is not reported as only a storage failure', async () => {
   const { services } = await renderInspection();
   services.images.resizeImage.mockRejectedValue(new Error('Could not decode the image'));
   await pressButton(CAMERA_BUTTON);

@@ -98,7 +98,7 @@ describe('the full view', () => {
 });
 
 describe('markup', () => {
-  const drag = (...points) => drawStroke({ width: 400, height: 300 }, ...points);
+  const dragThrough = (...points) => drawStroke({ width: 400, height: 300 }, ...points);
 
   async function openMarkup(options) {
     const context = await openPhoto(options);
@@ -113,7 +113,7 @@ describe('markup', () => {
   ])('a drag with %s is stored as vectors when it ends', async (tool, expected) => {
     const { readPhotos } = await openMarkup();
     await pressControl('radio', tool);
-    await drag(ARROW.start, ARROW.end);
+    await dragThrough(ARROW.start, ARROW.end);
 
     expect(await readPhotos()).toMatchObject([{ annotations: [expected] }]);
   });
@@ -121,14 +121,14 @@ describe('markup', () => {
   test('the photo’s file is untouched', async () => {
     const { services } = await openMarkup();
     const originalFiles = new Map(services.files.contents);
-    await drag(ARROW.start, ARROW.end);
+    await dragThrough(ARROW.start, ARROW.end);
 
     expect(services.files.contents).toEqual(originalFiles);
   });
 
   test('Undo removes only the last mark', async () => {
     const { readPhotos } = await openMarkup({ annotations: [ARROW] });
-    await drag([0.9, 0.9], [0.6, 0.6]);
+    await dragThrough([0.9, 0.9], [0.6, 0.6]);
     await pressButton('Undo');
 
     expect(await readPhotos()).toMatchObject([{ annotations: [ARROW] }]);
@@ -145,7 +145,7 @@ describe('markup', () => {
   test('a mark over the limit is refused with the reason', async () => {
     const annotations = Array(MAX_ANNOTATIONS_PER_PHOTO).fill(ARROW);
     const { readPhotos } = await openMarkup({ annotations });
-    await drag([0.9, 0.9], [0.6, 0.6]);
+    await dragThrough([0.9, 0.9], [0.6, 0.6]);
 
     expect(screen.getByText(/A photo holds up to 30 marks/)).toBeOnTheScreen();
     expect(await readPhotos()).toMatchObject([{ annotations }]);

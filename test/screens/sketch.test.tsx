@@ -17,7 +17,7 @@ import {
 const TANK = { kind: 'symbol', symbol: 'tank', center: [0.5, 0.5], label: 'Tank' };
 const LINE = { kind: 'line', start: [0.2, 0.2], end: [0.8, 0.2], label: '' };
 
-const drag = (...points) => drawStroke({ width: 360, height: 400 }, ...points);
+const dragThrough = (...points) => drawStroke({ width: 360, height: 400 }, ...points);
 
 async function openSketch(elements = []) {
   const inspection = editRecord(buildInspection(), 'sketch', { elements });
@@ -43,7 +43,7 @@ test('the Site tab shows the finished sketch', async () => {
 
 test('a drag that starts just beside a symbol moves it', async () => {
   const readElements = await openSketch([TANK]);
-  await drag([0.6, 0.5], [0.8, 0.7]);
+  await dragThrough([0.6, 0.5], [0.8, 0.7]);
 
   expect(await readElements()).toMatchObject([{ center: [0.7, 0.7] }]);
 });
@@ -51,7 +51,7 @@ test('a drag that starts just beside a symbol moves it', async () => {
 test('a line takes a typed distance in feet', async () => {
   const readElements = await openSketch();
   await pressControl('radio', 'Line');
-  await drag(LINE.start, LINE.end);
+  await dragThrough(LINE.start, LINE.end);
   await typeText('Distance', '25');
 
   expect(await readElements()).toEqual([{ ...LINE, label: '25 ft' }]);
@@ -60,22 +60,22 @@ test('a line takes a typed distance in feet', async () => {
 test('a line drawn into a symbol ends at its edge', async () => {
   const readElements = await openSketch([TANK]);
   await pressControl('radio', 'Line');
-  await drag([0.1, 0.5], TANK.center);
+  await dragThrough([0.1, 0.5], TANK.center);
 
   expect(await readElements()).toMatchObject([TANK, { end: [0.436, 0.5] }]);
 });
 
 test('dragging an end of the selected line moves only that end', async () => {
   const readElements = await openSketch([LINE]);
-  await drag([0.5, 0.2]);
-  await drag(LINE.end, [0.6, 0.7]);
+  await dragThrough([0.5, 0.2]);
+  await dragThrough(LINE.end, [0.6, 0.7]);
 
   expect(await readElements()).toEqual([{ ...LINE, end: [0.6, 0.7] }]);
 });
 
 test('a tapped symbol can be removed', async () => {
   const readElements = await openSketch([TANK, LINE]);
-  await drag(TANK.center);
+  await dragThrough(TANK.center);
   await pressButton('Remove Tank');
 
   expect(await readElements()).toEqual([LINE]);
@@ -83,7 +83,7 @@ test('a tapped symbol can be removed', async () => {
 
 test('Undo restores a removed symbol', async () => {
   const readElements = await openSketch([TANK]);
-  await drag(TANK.center);
+  await dragThrough(TANK.center);
   await pressButton('Remove Tank');
   await pressButton('Undo');
 
@@ -92,7 +92,7 @@ test('Undo restores a removed symbol', async () => {
 
 test('one Undo reverts a whole typed label', async () => {
   const readElements = await openSketch([TANK]);
-  await drag(TANK.center);
+  await dragThrough(TANK.center);
   await typeText('Label', 'Pump');
   await typeText('Label', 'Pump tank');
   await pressButton('Undo');
@@ -102,7 +102,7 @@ test('one Undo reverts a whole typed label', async () => {
 
 test('a label with markup characters is drawn as typed', async () => {
   await openSketch([TANK]);
-  await drag(TANK.center);
+  await dragThrough(TANK.center);
   await typeText('Label', '<b> & "x" \'y\' &lt;');
 
   const surface = await findDrawingSurface();

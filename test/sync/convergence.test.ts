@@ -22,29 +22,29 @@ const FINAL_SYNC_ROUND_COUNT = 3;
 installFakeClock();
 
 const selectName = (edits) => fc.constantFrom(...Object.keys(edits));
-const weighAction = (weight, type, fields = {}) => ({
+const createWeightedAction = (weight, type, fields = {}) => ({
   weight,
   arbitrary: fc.record({ type: fc.constant(type), ...fields }),
 });
 
 const actionArbitrary = fc.oneof(
-  weighAction(16, 'editInspection', { name: selectName(INSPECTION_EDITS) }),
-  weighAction(6, 'editInspection', {
+  createWeightedAction(16, 'editInspection', { name: selectName(INSPECTION_EDITS) }),
+  createWeightedAction(6, 'editInspection', {
     name: fc.constantFrom('addPhoto', 'photoMarkup', 'deletePhoto', 'answer'),
   }),
-  weighAction(2, 'editProfile', { name: selectName(PROFILE_EDITS) }),
-  weighAction(2, 'editSavedNotes', { name: selectName(SAVED_NOTE_EDITS) }),
-  weighAction(1, 'createInspection'),
-  weighAction(1, 'deleteInspection'),
-  weighAction(2, 'setOnline', { isOnline: fc.boolean() }),
-  weighAction(8, 'sync'),
-  weighAction(2, 'syncWithDelay', { filter: fc.constantFrom('isListed', 'isDownloaded') }),
-  weighAction(2, 'interruptSync', {
+  createWeightedAction(2, 'editProfile', { name: selectName(PROFILE_EDITS) }),
+  createWeightedAction(2, 'editSavedNotes', { name: selectName(SAVED_NOTE_EDITS) }),
+  createWeightedAction(1, 'createInspection'),
+  createWeightedAction(1, 'deleteInspection'),
+  createWeightedAction(2, 'setOnline', { isOnline: fc.boolean() }),
+  createWeightedAction(8, 'sync'),
+  createWeightedAction(2, 'syncWithDelay', { filter: fc.constantFrom('isListed', 'isDownloaded') }),
+  createWeightedAction(2, 'interruptSync', {
     hook: fc.constant('onRequest'),
     firstFailure: fc.constantFrom('uploadContent', 'deleteFile'),
     isTerminated: fc.boolean(),
   }),
-  weighAction(3, 'interruptSync', {
+  createWeightedAction(3, 'interruptSync', {
     hook: fc.constantFrom('onRequest', 'onResponse'),
     firstFailure: fc.nat(14),
     isTerminated: fc.boolean(),

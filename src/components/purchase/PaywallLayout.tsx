@@ -16,7 +16,7 @@ const COLUMN_WIDTH = 480;
 
 export function PaywallLayout({ children, closeButton, actions }: PaywallLayoutProps) {
   const { isDark, colors } = useTheme();
-  // The mark's navy tile would vanish on the dark surface.
+  // The mark's navy tile has too little contrast with the dark surface.
   const backgroundColor = isDark ? colors.background : colors.surface;
   const insets = useSafeAreaInsets();
   const { isNarrow, isShort } = useLayout();

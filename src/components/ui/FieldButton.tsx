@@ -16,7 +16,7 @@ interface FieldButtonProps {
   onPress(): void;
 }
 
-/** Looks like an input, and opens a picker. */
+/** A button with the style of an input, which opens a picker. */
 export function FieldButton({ label, text, icon, isExpanded, onPress }: FieldButtonProps) {
   const { colors } = useTheme();
   const borderColor = isExpanded ? colors.primary : colors.inputBorder;

@@ -11,7 +11,7 @@ import {
   type Size,
 } from './svg';
 
-/** Relative to the photo's long edge, so markup looks the same at every resolution. */
+/** Relative to the photo's long edge, so markup is independent of the resolution. */
 const STROKE_RATIO = 0.014;
 const OUTLINE_RATIO = 0.02;
 const BARB_RATIO = 0.06;

@@ -34,7 +34,7 @@ function fitText(text: string): string {
   return isTooWide ? appendEllipsis(text, LABEL_STYLE, MAX_TEXT_WIDTH) : text;
 }
 
-function interpolate(start: Vector, end: Vector, fraction: number): Vector {
+function interpolateVector(start: Vector, end: Vector, fraction: number): Vector {
   return { x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction };
 }
 
@@ -55,8 +55,8 @@ function listCandidatePositions(element: SketchElement, size: Size): Vector[] {
   if (element.kind === 'line') {
     const start = toVector(element.start, SKETCH_SIZE);
     const end = toVector(element.end, SKETCH_SIZE);
-    const middle = { ...interpolate(start, end, 0.5), width: 8, height: 8 };
-    const positions = LINE_FRACTIONS.map((fraction) => interpolate(start, end, fraction));
+    const middle = { ...interpolateVector(start, end, 0.5), width: 8, height: 8 };
+    const positions = LINE_FRACTIONS.map((fraction) => interpolateVector(start, end, fraction));
     const isCoveredByLabel =
       Math.abs(end.x - start.x) < size.width + 24 && Math.abs(end.y - start.y) < size.height + 24;
     const adjacentPositions = listAdjacentPositions(middle, size);
@@ -82,7 +82,7 @@ function listCoveringBoxes(element: SketchElement): CenteredBox[] {
   const end = toVector(element.end, SKETCH_SIZE);
   const stepCount = Math.ceil(Math.hypot(end.x - start.x, end.y - start.y) / LINE_SAMPLE_SIZE) || 1;
   return Array.from({ length: stepCount + 1 }, (_, index) => ({
-    ...interpolate(start, end, index / stepCount),
+    ...interpolateVector(start, end, index / stepCount),
     width: LINE_SAMPLE_SIZE / 2,
     height: LINE_SAMPLE_SIZE / 2,
   }));
