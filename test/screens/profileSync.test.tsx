@@ -5,13 +5,13 @@ import { editProfile } from '@/domain/profile';
 import { seedRecords } from '../support/builders';
 import { createTestServices } from '../support/createTestServices';
 import { flushPromises, launchApp, pressButton, pressTab, typeText } from '../support/renderApp';
-import { createDevice } from '../sync/support/testDevice';
+import { createSyncDevice } from '../sync/support/testDevice';
 
 test('saving the profile keeps a field that arrived while the form was open', async () => {
   const services = createTestServices();
   await (await seedRecords(services)).sync.enableSync();
   await flushPromises();
-  const tablet = await createDevice(services.cloudSync.connection.account);
+  const tablet = await createSyncDevice(services.cloudSync.connection.account);
   await tablet.enableSync();
   await launchApp(services);
   await pressTab('Settings');

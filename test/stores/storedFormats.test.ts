@@ -9,7 +9,7 @@ import { findPrintedSignature } from '@/domain/signatures';
 import cloudFixture from '../fixtures/cloud-v1.json';
 import storageFixture from '../fixtures/storage-v1.json';
 import { createCloudAccount } from '../support/simulatedCloud';
-import { createDevice } from '../sync/support/testDevice';
+import { createSyncDevice } from '../sync/support/testDevice';
 
 const INSPECTION_ID = 'sent-inspection';
 
@@ -28,11 +28,11 @@ function createFixtureAccount() {
 
 function launchFromStorage() {
   const entries = Object.entries(storageFixture).map(([key, json]) => [key, JSON.stringify(json)]);
-  return createDevice(createFixtureAccount(), { values: new Map(entries) });
+  return createSyncDevice(createFixtureAccount(), { values: new Map(entries) });
 }
 
 async function syncFromCloud() {
-  const device = await createDevice(createFixtureAccount());
+  const device = await createSyncDevice(createFixtureAccount());
   await device.enableSync();
   return device;
 }

@@ -14,7 +14,7 @@ import {
 } from '../support/builders';
 import { installFakeClock, shiftClock } from '../support/fakeClock';
 import { createCloudAccount } from '../support/simulatedCloud';
-import { createDevice, createSyncedPair, syncInTurn } from './support/testDevice';
+import { createSyncDevice, createSyncedPair, syncInTurn } from './support/testDevice';
 
 installFakeClock();
 
@@ -84,7 +84,7 @@ test('an edit made while a pull is in flight is kept', async () => {
 test('two devices with one device id, as after a device backup, keep both edits', async () => {
   const { account, phone, tablet, id } = await createSyncedPair();
   await phone.stores.storage.flushWrites();
-  const clone = await createDevice(account, { values: new Map(phone.values) });
+  const clone = await createSyncDevice(account, { values: new Map(phone.values) });
   await phone.editInspection(id, setNotes('From the phone'));
   await clone.editInspection(id, (current) => answerItem(current, { status: 'fail' }));
   await Promise.all([phone.syncNow(), clone.syncNow()]);
@@ -97,7 +97,7 @@ test('a device that lost its sync state neither destroys nor shadows its earlier
   const { account, phone, id, inspection } = await createSyncedPair(buildInspection());
   await phone.editInspection(id, setNotes('Pushed before the restore'));
   await phone.syncNow();
-  const restoredPhone = await createDevice(account);
+  const restoredPhone = await createSyncDevice(account);
   await restoredPhone.addInspection(inspection);
   await restoredPhone.enableSync();
   expect((await restoredPhone.readInspection(id)).siteNotes.text).toBe('Pushed before the restore');
@@ -110,8 +110,8 @@ describe('a first profile typed on a new tablet', () => {
 
   beforeEach(async () => {
     const account = createCloudAccount();
-    phone = await createDevice(account);
-    tablet = await createDevice(account);
+    phone = await createSyncDevice(account);
+    tablet = await createSyncDevice(account);
     for (const path of Object.values(IMAGES)) await phone.files.writeText(path, path);
     phone.stores.profile.setValue(buildProfile({ ...IMAGES, phone: '512-555-0100' }));
     await phone.enableSync();

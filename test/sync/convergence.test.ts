@@ -14,7 +14,7 @@ import {
   SAVED_NOTE_EDITS,
   smallPack,
 } from './support/historyEdits';
-import { createDevice, syncInTurn } from './support/testDevice';
+import { createSyncDevice, syncInTurn } from './support/testDevice';
 
 const START_TIME_MS = Date.parse('2027-01-08T15:00:00Z');
 const FINAL_SYNC_ROUND_COUNT = 3;
@@ -125,7 +125,9 @@ async function playHistory({ clockOffsetsMs, steps }) {
   let idCount = 0;
   const createId = () => String((idCount += 1)).padStart(12, '0');
   const account = createCloudAccount();
-  const devices = await Promise.all(clockOffsetsMs.map(() => createDevice(account, { createId })));
+  const devices = await Promise.all(
+    clockOffsetsMs.map(() => createSyncDevice(account, { createId })),
+  );
   const editLog = createEditLog();
   let timeMs = START_TIME_MS;
 

@@ -4,7 +4,12 @@ import { UNUSED_IMAGE_RETENTION_DAYS } from '@/stores/sync/imageTransfer';
 
 import { attachPhoto, buildInspection, genericPack } from '../support/builders';
 import { installFakeClock, shiftClock } from '../support/fakeClock';
-import { createDevice, createSyncedPair, listCloudPaths, syncInTurn } from './support/testDevice';
+import {
+  createSyncDevice,
+  createSyncedPair,
+  listCloudPaths,
+  syncInTurn,
+} from './support/testDevice';
 
 const PAST_RETENTION_MS = (UNUSED_IMAGE_RETENTION_DAYS + 1) * 86_400_000;
 const IMAGE_PATTERN = /\.jpg$/;
@@ -162,7 +167,7 @@ describe('code packs', () => {
 
   test('a bundled pack and an unused one are not uploaded', async () => {
     const { account } = await createSyncedPair();
-    const device = await createDevice(account);
+    const device = await createSyncDevice(account);
     await device.stores.codePacks.installPack(downloadedPack);
     await device.enableSync();
     expect(listCloudPaths(account, /code-pack/)).toEqual([]);

@@ -5,7 +5,12 @@ import { ACTIVE_RECORD_SET_KEY } from '@/stores/persistence/recordKeys';
 
 import { attachPhoto, buildInspection } from '../support/builders';
 import { createCloudAccount } from '../support/simulatedCloud';
-import { createDevice, createSyncedPair, listCloudPaths, syncInTurn } from './support/testDevice';
+import {
+  createSyncDevice,
+  createSyncedPair,
+  listCloudPaths,
+  syncInTurn,
+} from './support/testDevice';
 
 const TRANSFER_PATTERN = /readText|writeText|uploadFile|downloadFile/;
 
@@ -21,7 +26,7 @@ async function createPairWithPendingEdit() {
 
 describe('while off', () => {
   test('is the default, and does not load the cloud modules', async () => {
-    const device = await createDevice(createCloudAccount());
+    const device = await createSyncDevice(createCloudAccount());
     await device.addInspection(buildInspection());
     await device.syncNow();
     expect([device.getState().isEnabled, device.connection.loadCount]).toEqual([false, 0]);

@@ -13,7 +13,7 @@ import {
 } from '../../support/simulatedCloud';
 
 /** The real stores and the real sync service on in-memory storage. Sync starts off. */
-export async function createDevice(
+export async function createSyncDevice(
   account,
   { createId = randomUUID, values = new Map(), fileContents = new Map() } = {},
 ) {
@@ -88,8 +88,8 @@ export async function syncInTurn(...devices) {
 /** Two devices with sync on, which both hold `inspection`. */
 export async function createSyncedPair(inspection = buildInspection()) {
   const account = createCloudAccount();
-  const phone = await createDevice(account);
-  const tablet = await createDevice(account);
+  const phone = await createSyncDevice(account);
+  const tablet = await createSyncDevice(account);
   await phone.addInspection(inspection);
   await phone.enableSync();
   await tablet.enableSync();
