@@ -19,10 +19,23 @@ export function createTextField(maxLength: number) {
     .max(maxLength, `Shorten this to ${maxLength.toLocaleString('en-US')} characters or fewer.`);
 }
 
-const optionalEmailField = createTextField(MAX_NAME_LENGTH).refine(
-  (text) => text === '' || z.email().safeParse(text).success,
-  'Enter one email address, like name@example.com.',
-);
+/** Removes what copying from a contact, a link or a message adds, and undoes smart punctuation. */
+function normalizeEmail(text: string): string {
+  return text
+    .replace(/\p{Cf}/gu, '')
+    .replace(/^[^<>@]*<([^<>]*)>$/, '$1')
+    .replace(/^mailto:/i, '')
+    .replace(/[‘’]/g, "'")
+    .trim();
+}
+
+const optionalEmailField = createTextField(MAX_NAME_LENGTH)
+  .overwrite(normalizeEmail)
+  .refine(
+    // zod's default pattern rejects valid characters before the @, such as & and é.
+    (text) => text === '' || z.regexes.rfc5322Email.test(text),
+    'Enter one email address, like name@example.com.',
+  );
 
 export const profileFormSchema = z.object({
   name: createTextField(MAX_NAME_LENGTH).min(1, 'Enter your name.'),
