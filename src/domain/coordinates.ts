@@ -8,31 +8,50 @@ const AXES = {
 } as const;
 
 const MAX_TEXT_LENGTH = 80;
-const COORDINATE_PATTERN = /^([-+]?)\s*(\d+[.,]?\d*|[.,]\d+)\s*°?\s*([NSEW]?)$/;
+const COORDINATE_PATTERN = /^([-+]?)\s*(.*?)\s*([NSEW]?)$/;
+const DECIMAL_DEGREES_PATTERN = /^(\d+\.?\d*|\.\d+)\s*°?$/;
+const SEXAGESIMAL_PATTERN =
+  /^(\d+)\s*°\s*([0-5]?\d(?:\.\d+)?)\s*['’′](?:\s*([0-5]?\d(?:\.\d+)?)\s*["”″])?$/;
 
 /** In order of precedence, so that a decimal comma is the last candidate for a separator. */
-const PAIR_SEPARATORS = [/\s*;\s*/, /\s*,\s+/, /\s+(?=[-+\d])/, /,(?=[-+])/, /,(?=\d*\.)/];
+const PAIR_SEPARATORS = [
+  /\s*;\s*/,
+  /\s*,\s+/,
+  /(?<=[NS])[\s,]+/,
+  /\s+(?=[-+\d])/,
+  /,(?=[-+])/,
+  /,(?=\d*\.)/,
+];
 
 function normalizeText(text: string): string {
   return text.trim().replace(/[−–]/g, '-').toUpperCase();
 }
 
-/** Parses decimal degrees with a sign or a hemisphere letter: `-98,0867` or `98.0867° W`. */
+/** Parses unsigned `98.0867`, or `98°05'12.1"` as compass and map apps copy it. */
+function parseDegrees(text: string): number | null {
+  const dottedText = text.replace(',', '.');
+  const match = DECIMAL_DEGREES_PATTERN.exec(dottedText) ?? SEXAGESIMAL_PATTERN.exec(dottedText);
+  if (!match) return null;
+  const [, degrees, minutes = 0, seconds = 0] = match;
+  return Number(degrees) + Number(minutes) / 60 + Number(seconds) / 3600;
+}
+
+/** Parses degrees with a sign or a hemisphere letter: `-98,0867` or `98.0867° W`. */
 export function parseCoordinateInput(text: string, axis: Axis): ParsedNumber {
   const { label, limit, positive, negative, example } = AXES[axis];
   const normalizedText = normalizeText(text);
   if (normalizedText === '') return { error: `Enter the ${axis}.` };
 
   const match = normalizedText.length <= MAX_TEXT_LENGTH && COORDINATE_PATTERN.exec(normalizedText);
-  if (!match) return { error: `Use decimal degrees, such as ${example}.` };
+  const [, sign, unsignedText = '', hemisphere] = match || [];
+  const degrees = parseDegrees(unsignedText);
+  if (degrees === null) return { error: `Use decimal degrees, such as ${example}.` };
 
-  const [, sign, digits = '', hemisphere] = match;
   if (hemisphere && hemisphere !== positive && hemisphere !== negative) {
     return { error: `${label} is ${positive} or ${negative}, not ${hemisphere}.` };
   }
   if (hemisphere && sign) return { error: `Use a sign or ${hemisphere}, not both.` };
 
-  const degrees = Number(digits.replace(',', '.'));
   if (degrees > limit) return { error: `${label} must be between -${limit} and ${limit}.` };
 
   const isNegative = degrees !== 0 && (sign === '-' || hemisphere === negative);
