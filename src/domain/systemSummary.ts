@@ -1,4 +1,4 @@
-import type { CodePack, TableSource } from './codePack';
+import type { CodePack } from './codePack';
 import type { SystemDetails } from './inspection';
 import { formatNumber } from './numberInput';
 import { findPumpingInterval } from './pumping';
@@ -19,6 +19,8 @@ export interface SystemInsight {
   title: string;
   text: string;
   isWarning: boolean;
+  /** True when the text quotes a pack table whose `isVerified` is false. */
+  hasUnverifiedFigure?: boolean;
 }
 
 function formatQuantity(value: number | null, unit: string): string {
@@ -67,10 +69,6 @@ export function createSolidsInsight(readings: TankReadings): SystemInsight | nul
       };
 }
 
-function describeVerification({ isVerified }: TableSource): string {
-  return isVerified ? '' : ' The pack’s figure has not yet been checked against its source.';
-}
-
 function createCapacityInsight(system: SystemValues, pack: CodePack): SystemInsight | null {
   const { bedrooms, tankGallons } = system;
   if (bedrooms === null || tankGallons === null) return null;
@@ -83,9 +81,9 @@ function createCapacityInsight(system: SystemValues, pack: CodePack): SystemInsi
       : 'Tank meets the required size',
     text:
       `The ${pack.name} code pack calls for a ${formatNumber(requiredGallons)} gal septic tank for ` +
-      `${formatCount(bedrooms, 'bedroom')}, and this one holds ${formatNumber(tankGallons)} gal.` +
-      describeVerification(pack.sources.tankSizing),
+      `${formatCount(bedrooms, 'bedroom')}, and this one holds ${formatNumber(tankGallons)} gal.`,
     isWarning: isUndersized,
+    hasUnverifiedFigure: !pack.sources.tankSizing.isVerified,
   };
 }
 
@@ -107,9 +105,9 @@ function createIntervalInsight(system: SystemValues, pack: CodePack): SystemInsi
     title: `Estimated pumping interval: ${formatCount(row.yearsInterval, 'year')}`,
     text:
       `For ${formatCount(occupants, 'occupant')} on a ${formatNumber(row.tankGallons)} gal tank` +
-      `${sizeNote}, with no garbage disposal. General advice is to pump at least every 3 to 5 years.` +
-      describeVerification(pack.sources.pumping),
+      `${sizeNote}, with no garbage disposal. General advice is to pump at least every 3 to 5 years.`,
     isWarning: false,
+    hasUnverifiedFigure: !pack.sources.pumping.isVerified,
   };
 }
 
@@ -122,4 +120,12 @@ export function listSystemInsights(
     ? [createCapacityInsight(system, pack), createIntervalInsight(system, pack)]
     : [];
   return [createSolidsInsight(system), ...packInsights].filter((insight) => insight !== null);
+}
+
+/** The one sentence that follows `insights` on screen and in the report, or '' when none applies. */
+export function getInsightCaveat(insights: SystemInsight[]): string {
+  return insights.some((insight) => insight.hasUnverifiedFigure)
+    ? 'Required sizes and pumping intervals are guidance that has not been checked against the ' +
+        'published rules. Confirm them with the local permitting office before acting on them.'
+    : '';
 }

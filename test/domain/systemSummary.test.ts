@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { computeSolids } from '@/domain/solids';
-import { listSystemFacts, listSystemInsights } from '@/domain/systemSummary';
+import { getInsightCaveat, listSystemFacts, listSystemInsights } from '@/domain/systemSummary';
 
 import { buildInspection, genericPack } from '../support/builders';
 
@@ -99,6 +99,15 @@ describe('insights', () => {
     expect(listSystemInsights(system, genericPack)).toMatchObject([
       { title: 'No pumping interval listed' },
     ]);
+  });
+
+  test('a figure from an unverified table gets the caveat', () => {
+    const system = buildSystem({ bedrooms: 4, tankGallons: 1000 });
+    expect(getInsightCaveat(listSystemInsights(system, genericPack))).toContain('not been checked');
+  });
+
+  test('measured depths alone get no caveat', () => {
+    expect(getInsightCaveat(listSystemInsights(buildReadings(48, 9, 3), genericPack))).toBe('');
   });
 
   test('without the pack, capacity and interval are left out', () => {

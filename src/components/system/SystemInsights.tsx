@@ -1,8 +1,19 @@
 import { Banner } from '@/components/ui/Banner';
-import type { SystemInsight } from '@/domain/systemSummary';
+import { Text } from '@/components/ui/Text';
+import { getInsightCaveat, type SystemInsight } from '@/domain/systemSummary';
 
 export function SystemInsights({ insights }: { insights: SystemInsight[] }) {
-  return insights.map(({ title, text, isWarning }) => (
-    <Banner key={title} title={title} message={text} tone={isWarning ? 'warning' : 'info'} />
-  ));
+  const caveat = getInsightCaveat(insights);
+  return (
+    <>
+      {insights.map(({ title, text, isWarning }) => (
+        <Banner key={title} title={title} message={text} tone={isWarning ? 'warning' : 'info'} />
+      ))}
+      {caveat !== '' && (
+        <Text variant="secondary" color="textSecondary">
+          {caveat}
+        </Text>
+      )}
+    </>
+  );
 }

@@ -1,4 +1,9 @@
-import { listSystemFacts, listSystemInsights, type SystemInsight } from '@/domain/systemSummary';
+import {
+  getInsightCaveat,
+  listSystemFacts,
+  listSystemInsights,
+  type SystemInsight,
+} from '@/domain/systemSummary';
 
 import { renderTankSvg, TANK_HEIGHT, TANK_WIDTH } from '../graphics/tankSvg';
 import { arrangeColumns, stackBoxes, type Box } from '../layout/box';
@@ -24,7 +29,8 @@ function createInsights(insights: SystemInsight[], width: number): Box {
       isWarning ? 'tint-concern' : 'muted',
     ),
   );
-  return stackBoxes(panels, BLOCK_GAP);
+  const caveat = createText(getInsightCaveat(insights), 'small', width);
+  return stackBoxes([...panels, caveat], BLOCK_GAP);
 }
 
 function createTankAndInsights({ inspection: { system }, pack }: ReportInput): Box {
