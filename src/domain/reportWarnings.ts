@@ -1,4 +1,4 @@
-import { listApplicableItems } from './checklist';
+import { listApplicableItems, listItemPhotos } from './checklist';
 import type { Inspection } from './inspection';
 import { countStatuses } from './result';
 import { findSignature, isSignatureOutdated } from './signatures';
@@ -18,4 +18,16 @@ export function listReportWarnings(inspection: Inspection, missingImageCount: nu
       `${formatCount(missingImageCount, 'picture')} not on this device yet will be left blank.`,
   ];
   return warnings.filter((warning) => warning !== false);
+}
+
+/** Names a printed image as the inspector knows it. The logo is the only one of the profile. */
+export function describePrintedImage(inspection: Inspection, filePath: string): string {
+  const photo = inspection.photos.find((candidate) => candidate.filePath === filePath);
+  if (photo) {
+    const photoNumber = listItemPhotos(inspection, photo.itemId).indexOf(photo) + 1;
+    const item = inspection.items.find(({ id }) => id === photo.itemId);
+    return `photo ${photoNumber} of “${item?.label}”`;
+  }
+  const signature = inspection.signatures.find((candidate) => candidate.filePath === filePath);
+  return signature ? `the ${signature.id}’s signature` : 'your logo';
 }

@@ -129,6 +129,16 @@ describe('generateReport', () => {
     await expect(generate()).rejects.toMatchObject({ name: 'AbortError' });
   });
 
+  test('prints the other photos when one cannot be decoded, and returns its path', async () => {
+    const { generate, encodeImage } = await setUpReport(addLidPhotos(answerLidItem(), 3));
+    encodeImage.mockRejectedValueOnce(new Error('Could not decode the image'));
+
+    const { html, failedImagePaths } = await generate();
+
+    expect(html.match(/data:image\/jpeg/g)).toHaveLength(2);
+    expect(failedImagePaths).toEqual(['inspections/test/photo-1.jpg']);
+  });
+
   test('prints a placeholder for a photo whose file is missing', async () => {
     const { generate } = await setUpReport();
 

@@ -177,6 +177,15 @@ describe('a photo whose file has not arrived', () => {
     expect(screen.queryByRole('img', { name: /^Drawing area/ })).toBeNull();
   });
 
+  test('reads as damaged when the delivered file does not load', async () => {
+    const { deliverFile } = await renderMissingPhoto();
+    await deliverFile();
+    await act(() => jest.advanceTimersByTimeAsync(5000));
+    fireEvent(screen.UNSAFE_getByType(Image), 'error');
+
+    expect(screen.getByText('Damaged')).toBeOnTheScreen();
+  });
+
   test('replaces the placeholder once the file is there', async () => {
     const { deliverFile } = await renderMissingPhoto();
     await deliverFile();

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildSignedInspection } from '../support/builders';
+import { attachPhoto, BAFFLE_LABEL, buildSignedInspection } from '../support/builders';
 import { pressButton, pressControl, pressTab, renderInspection } from '../support/renderApp';
 
 async function renderPreview() {
@@ -85,4 +85,15 @@ test('acceptance check 12: changing an item returns a Completed inspection to Dr
   await pressControl('radio', /^Concern: Outlet baffle/);
   await pressTab('Report');
   expect(screen.getByText('Draft')).toBeOnTheScreen();
+});
+
+test('the preview names each image that could not be decoded', async () => {
+  const inspection = attachPhoto(buildSignedInspection());
+  const { services } = await renderInspection({ inspection, tab: 'Report' });
+  services.images.encodeImage.mockRejectedValue(new Error('Could not decode the image'));
+  await pressButton('Generate PDF');
+  await pressButton('Details');
+  expect(
+    screen.getByText(new RegExp(`photo 1 of “${BAFFLE_LABEL}”, the inspector’s signature`)),
+  ).toBeOnTheScreen();
 });

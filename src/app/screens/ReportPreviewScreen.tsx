@@ -1,4 +1,5 @@
 import { InspectionStatusTag } from '@/components/inspections/InspectionStatusTag';
+import { FailedImagesBanner } from '@/components/report/FailedImagesBanner';
 import { ReportActions } from '@/components/report/ReportActions';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -61,6 +62,7 @@ export function ReportPreviewScreen({ navigation }: ScreenProps<'ReportPreview'>
       }
       footer={<ReportActions report={report} />}
     >
+      <FailedImagesBanner paths={report.failedImagePaths} />
       <HtmlPreview html={report.html} />
     </Screen>
   );

@@ -8,8 +8,8 @@ import { PhotoImage } from './PhotoImage';
 
 /** The image and its overlay both fit the parent around its center, so they stay aligned. */
 export function MarkedUpPhoto({ photo, isThumbnail }: { photo: Photo; isThumbnail?: boolean }) {
-  const { isMissing, markMissing } = useMissingFile(photo.filePath);
-  if (isMissing) return <MissingPhoto isThumbnail={isThumbnail} />;
+  const { isMissing, isDamaged, markMissing } = useMissingFile(photo.filePath);
+  if (isMissing) return <MissingPhoto isDamaged={isDamaged} isThumbnail={isThumbnail} />;
   return (
     <>
       <PhotoImage filePath={photo.filePath} onError={markMissing} />

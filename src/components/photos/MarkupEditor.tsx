@@ -29,7 +29,7 @@ export function MarkupEditor({ photo }: { photo: Photo }) {
   const editInspection = useEditInspection();
   const { askConfirmation, showMessage } = useDialogs();
   const { haptics } = useServices();
-  const { isMissing, markMissing } = useMissingFile(photo.filePath);
+  const { isMissing, isDamaged, markMissing } = useMissingFile(photo.filePath);
   const [tool, setTool] = useState<AnnotationKind>('arrow');
   const markCount = formatCount(photo.annotations.length, 'mark');
   const isEmpty = photo.annotations.length === 0;
@@ -100,7 +100,7 @@ export function MarkupEditor({ photo }: { photo: Photo }) {
       <DrawingLayout
         surface={
           isMissing ? (
-            <MissingPhoto />
+            <MissingPhoto isDamaged={isDamaged} />
           ) : (
             <DrawingSurface
               label={`Drawing area. The photo has ${markCount}.`}

@@ -8,7 +8,26 @@ import { useTheme } from '@/hooks/useTheme';
 /** The photo's frame has a fixed size, so this text grows less. */
 const MAX_TEXT_SCALE = 1.3;
 
-export function MissingPhoto({ isThumbnail = false }: { isThumbnail?: boolean }) {
+const NOT_SYNCED_CONTENT = {
+  icon: 'cloud-download-outline',
+  label: 'Not synced',
+  title: 'This photo is not on this device yet',
+  advice: 'It appears here once both devices have synced.',
+} as const;
+const DAMAGED_CONTENT = {
+  icon: 'alert-circle-outline',
+  label: 'Damaged',
+  title: 'This photo’s file is damaged',
+  advice: 'Delete it and add the photo again.',
+} as const;
+
+interface MissingPhotoProps {
+  isDamaged: boolean;
+  isThumbnail?: boolean;
+}
+
+export function MissingPhoto({ isDamaged, isThumbnail = false }: MissingPhotoProps) {
+  const { icon, label, title, advice } = isDamaged ? DAMAGED_CONTENT : NOT_SYNCED_CONTENT;
   const { colors } = useTheme();
   return (
     <View
@@ -18,18 +37,14 @@ export function MissingPhoto({ isThumbnail = false }: { isThumbnail?: boolean })
         { backgroundColor: colors.surfaceMuted },
       ]}
     >
-      <Icon
-        name="cloud-download-outline"
-        color={colors.textSecondary}
-        size={isThumbnail ? 18 : 40}
-      />
+      <Icon name={icon} color={colors.textSecondary} size={isThumbnail ? 18 : 40} />
       <Text
         variant={isThumbnail ? 'caption' : 'bodyStrong'}
         isCentered
         maxFontSizeMultiplier={isThumbnail ? 1 : MAX_TEXT_SCALE}
         style={!isThumbnail && styles.text}
       >
-        {isThumbnail ? 'Not synced' : 'This photo is not on this device yet'}
+        {isThumbnail ? label : title}
       </Text>
       {!isThumbnail && (
         <Text
@@ -39,7 +54,7 @@ export function MissingPhoto({ isThumbnail = false }: { isThumbnail?: boolean })
           maxFontSizeMultiplier={MAX_TEXT_SCALE}
           style={styles.text}
         >
-          It appears here once both devices have synced.
+          {advice}
         </Text>
       )}
     </View>

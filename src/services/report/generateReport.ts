@@ -27,6 +27,8 @@ export interface GeneratedReport {
   byteCount: number;
   pageCount: number;
   contentHash: string;
+  /** The images that have a file which could not be encoded. They print as placeholders. */
+  failedImagePaths: string[];
 }
 
 /** Each encoding holds a decoded photo of about 8 MB in native memory. */
@@ -48,29 +50,30 @@ async function encodeImages(
   { files, images }: ReportServices,
   { inspection, profile }: ReportInput,
   { signal, onProgress }: GenerateReportOptions,
-): Promise<ReportImages> {
+): Promise<{ dataUris: ReportImages; failedImagePaths: string[] }> {
   const missingPaths = await listMissingImagePaths(files, inspection, profile);
   const queue = listPrintImages(inspection, profile).filter(
     (image) => !missingPaths.includes(image.path),
   );
   const imageCount = queue.length;
   const dataUris = new Map<string, string>();
+  const failedImagePaths: string[] = [];
 
   async function drainQueue(): Promise<void> {
     for (let image = queue.shift(); image; image = queue.shift()) {
-      dataUris.set(image.path, await encodePrintImage(images, files.getUri(image.path), image));
+      try {
+        dataUris.set(image.path, await encodePrintImage(images, files.getUri(image.path), image));
+      } catch {
+        failedImagePaths.push(image.path);
+      }
       throwIfAborted(signal);
-      onProgress((dataUris.size / imageCount) * PROGRESS_BEFORE_PRINTING);
+      const finishedCount = dataUris.size + failedImagePaths.length;
+      onProgress((finishedCount / imageCount) * PROGRESS_BEFORE_PRINTING);
     }
   }
 
-  try {
-    await Promise.all(Array.from({ length: MAX_CONCURRENT_ENCODINGS }, drainQueue));
-  } finally {
-    // After one worker fails, this stops the others.
-    queue.length = 0;
-  }
-  return dataUris;
+  await Promise.all(Array.from({ length: MAX_CONCURRENT_ENCODINGS }, drainQueue));
+  return { dataUris, failedImagePaths };
 }
 
 function getParentDirectory(path: string): string {
@@ -96,7 +99,8 @@ async function printReport(
   const { signal, onProgress } = options;
 
   throwIfAborted(signal);
-  const { html, pageCount } = renderReport(input, await encodeImages(services, input, options));
+  const { dataUris, failedImagePaths } = await encodeImages(services, input, options);
+  const { html, pageCount } = renderReport(input, dataUris);
   throwIfAborted(signal);
   onProgress(PROGRESS_BEFORE_PRINTING);
   const temporaryUri = await printer.printToPdf(html);
@@ -113,7 +117,7 @@ async function printReport(
   await deleteOtherPdfs(files, inspection.id, pdfPath);
   onProgress(1);
   const contentHash = computeReportHash(inspection);
-  return { html, pdfPath, fileName, byteCount, pageCount, contentHash };
+  return { html, pdfPath, fileName, byteCount, pageCount, contentHash, failedImagePaths };
 }
 
 /** Replaces the inspection's PDF. On failure or abort it rejects and the previous PDF remains. */
