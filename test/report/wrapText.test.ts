@@ -36,6 +36,12 @@ describe('wrapText', () => {
     ]);
   });
 
+  test('breaks between words that non-breaking spaces separate', () => {
+    const text = 'The outlet baffle has broken off.'.replaceAll(' ', '\u00a0');
+
+    expect(wrapText(text, METRICS, WIDTH)).toEqual(['The outlet baffle has', 'broken off.']);
+  });
+
   test('breaks inside a word that is wider than a line', () => {
     expect(wrapText('W'.repeat(20), METRICS, WIDTH)).toEqual(['W'.repeat(12), 'W'.repeat(8)]);
   });

@@ -233,3 +233,11 @@ test('general notes are stored as they are typed', async () => {
 
   expect((await readInspection()).siteNotes.text).toBe('Gate code with the owner.');
 });
+
+test('a general note at its length limit says that further text is not added', async () => {
+  await renderInspection({ tab: 'Site' });
+
+  await typeText('General notes', 'x'.repeat(10_000));
+
+  expect(screen.getByText(/Text beyond 10,000 characters is not added/)).toBeOnTheScreen();
+});

@@ -7,7 +7,7 @@ import { formatCount } from '@/domain/text';
 import { FieldError } from './FieldError';
 import { Input, type InputProps } from './Input';
 
-const LIMIT_MESSAGE = `This note is full. It holds up to ${formatCount(MAX_NOTE_LENGTH, 'character')}.`;
+const LIMIT_MESSAGE = `This note is full. Text beyond ${formatCount(MAX_NOTE_LENGTH, 'character')} is not added.`;
 
 /** A plain multiline field, so that keyboard dictation works. It grows with its text. */
 export function NoteInput(props: InputProps & { value: string }) {

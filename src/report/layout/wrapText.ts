@@ -4,12 +4,15 @@ const WORD_PATTERN = /[^ ]+ *| +/g;
 /** A flag, or a character with its accents, skin tone and joined emoji. */
 const GRAPHEME_PATTERN = /[\u{1f1e6}-\u{1f1ff}]{2}|.(?:[\p{M}\u{1f3fb}-\u{1f3ff}]|\u200d.){0,8}/gu;
 
-/** Keeps at most one empty line in a row, so that no run of line breaks fills a page. */
+/**
+ * Keeps at most one empty line in a row, so that no run of line breaks fills a page. U+00A0 becomes
+ * a space, because text pasted from a web page can have one between every two words.
+ */
 function splitParagraphs(text: string): string[] {
   return text
     .normalize('NFC')
     .replace(/\r\n|[\r\v\f\u0085\u2028\u2029]/g, '\n')
-    .replace(/(?!\n)\p{Cc}/gu, ' ')
+    .replace(/(?!\n)[\p{Cc}\u00a0]/gu, ' ')
     .trim()
     .split('\n')
     .map((paragraph) => paragraph.trimEnd())
