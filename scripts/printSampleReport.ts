@@ -18,6 +18,8 @@ const USAGE =
   'Usage: npm run report:sample -- --output-directory DIR [--photo-count N] ' +
   '[--photo-directory DIR] [--note-file FILE] [--company TEXT]';
 const MAX_PHOTO_COUNT = 2000;
+/** Excludes hidden files, such as the `._IMG_0001.jpg` that macOS writes beside a photo. */
+const PHOTO_NAME_PATTERN = /^[^.].*\.(jpe?g|png|webp)$/i;
 
 function parseOptions() {
   const option = { type: 'string' } as const;
@@ -44,15 +46,21 @@ function parseOptions() {
   };
 }
 
+function readPhoto(photoPath: string): Promise<StoredPhoto> {
+  return encodeStoredPhoto(sharp(photoPath)).catch((error: Error) => {
+    throw new Error(`Cannot decode ${photoPath}: ${error.message}`);
+  });
+}
+
 /** Reads all the images in name order, or `photoCount` of them, repeating if there are fewer. */
 async function readPhotos(directory: string, photoCount?: number): Promise<StoredPhoto[]> {
-  const names = (await readdir(directory)).filter((name) => /\.(jpe?g|png|webp)$/i.test(name));
+  const names = (await readdir(directory)).filter((name) => PHOTO_NAME_PATTERN.test(name));
   if (names.length === 0) throw new Error(`${directory} holds no JPEG, PNG or WebP file.`);
   const photos = await Promise.all(
     names
       .sort()
       .slice(0, photoCount)
-      .map((name) => encodeStoredPhoto(sharp(path.join(directory, name)))),
+      .map((name) => readPhoto(path.join(directory, name))),
   );
   return Array.from({ length: photoCount ?? photos.length }).flatMap(
     (_value, index) => photos[index % photos.length] ?? [],
