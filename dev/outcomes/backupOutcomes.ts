@@ -1,5 +1,5 @@
 import type { Archiver } from '@/services/archive/archiver';
-import { rejectOnAbort } from '@/services/abort';
+import { rejectOnAbort } from '@/services/tasks';
 
 import { getDevSetting } from '../settings/devSettings';
 import { simulateFault } from './simulate';

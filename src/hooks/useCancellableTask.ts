@@ -1,6 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-
-import type { TaskOptions } from '@/services/archive/archiver';
+import type { TaskOptions } from '@/services/tasks';
 
 interface CancellableTask {
   /** From 0 to 1 while a task runs, and otherwise null. */

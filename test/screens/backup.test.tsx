@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { millisecondsInDay } from 'date-fns/constants';
-
-import { rejectOnAbort } from '@/services/abort';
+import { rejectOnAbort } from '@/services/tasks';
 
 import { attachPhoto, buildInspection, seedRecords } from '../support/builders';
 import { createTestServices } from '../support/createTestServices';

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { createRegistry, REGISTRY_TIMEOUT_MS } from '@/services/registry/createRegistry';
-import { rejectOnAbort } from '@/services/abort';
+import { rejectOnAbort } from '@/services/tasks';
 
 import { buildInspection, genericPack, massachusettsPack, texasPack } from '../support/builders';
 import { createTestServices } from '../support/createTestServices';

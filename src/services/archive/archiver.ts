@@ -1,10 +1,5 @@
 import type { ArchiveEntry } from '@/domain/backupEntries';
-
-export interface TaskOptions {
-  signal: AbortSignal;
-  /** `fraction` goes from 0 to 1. */
-  onProgress(fraction: number): void;
-}
+import type { TaskOptions } from '../tasks';
 
 /** Zip files. Every path is relative to the documents directory, as in `FileStore`. */
 export interface Archiver {

@@ -2,8 +2,7 @@ import { BackupError, parseBackup, type Backup } from '@/domain/backup';
 import { BACKUP_JSON_NAME, sumEntrySizes, validateBackupEntries } from '@/domain/backupEntries';
 import { summarizeBackup, type BackupSummary } from '@/domain/backupSummary';
 
-import { throwIfAborted } from '../abort';
-import type { TaskOptions } from '../archive/archiver';
+import { throwIfAborted, type TaskOptions } from '../tasks';
 import { measureImages } from './measureImages';
 import {
   requireFreeSpace,

@@ -1,7 +1,5 @@
 import { BackupError } from '@/domain/backup';
 
-import { throwIfAborted } from '../abort';
-import type { TaskOptions } from '../archive/archiver';
 import type { FileStore } from '../files/fileStore';
 import type { Services } from '../services';
 
@@ -41,26 +39,5 @@ export async function runInStagingDirectory<T>(
   } catch (error) {
     await Promise.allSettled([files.deleteDirectory(parentDirectory)]);
     throw error;
-  }
-}
-
-/** Maps the progress of one step onto the range from `start` to `end` of its task. */
-export function scaleProgress(options: TaskOptions, start: number, end: number): TaskOptions {
-  return {
-    signal: options.signal,
-    onProgress: (fraction) => options.onProgress(start + fraction * (end - start)),
-  };
-}
-
-/** Awaits `action` for one element at a time. Rejects at the next element after an abort. */
-export async function processSequentially<T>(
-  elements: readonly T[],
-  { signal, onProgress }: TaskOptions,
-  action: (element: T) => Promise<void>,
-): Promise<void> {
-  for (const [index, element] of elements.entries()) {
-    throwIfAborted(signal);
-    await action(element);
-    onProgress((index + 1) / elements.length);
   }
 }

@@ -3,15 +3,13 @@ import { format } from 'date-fns/format';
 import type { Backup } from '@/domain/backup';
 import { BACKUP_JSON_NAME, sumEntrySizes, validateBackupEntries } from '@/domain/backupEntries';
 import { summarizeBackup, type BackupSummary } from '@/domain/backupSummary';
+import { processSequentially, scaleProgress, type TaskOptions } from '../tasks';
 
-import type { TaskOptions } from '../archive/archiver';
 import { measureImages } from './measureImages';
 import {
   BACKUP_STAGING_DIRECTORY,
-  processSequentially,
   requireFreeSpace,
   runInStagingDirectory,
-  scaleProgress,
   type ArchiveServices,
 } from './staging';
 

@@ -8,16 +8,10 @@ import type { ReportImages, ReportInput } from '@/report/reportInput';
 import type { FileStore } from '@/services/files/fileStore';
 import type { Services } from '@/services/services';
 
-import { rejectOnAbort, throwIfAborted } from '../abort';
+import { rejectOnAbort, throwIfAborted, type TaskOptions } from '../tasks';
 import { encodePrintImage, listPrintImages } from './printImages';
 
 type ReportServices = Pick<Services, 'files' | 'images' | 'printer'>;
-
-export interface GenerateReportOptions {
-  signal: AbortSignal;
-  /** `fraction` rises from 0 to 1. */
-  onProgress(fraction: number): void;
-}
 
 export interface GeneratedReport {
   /** The document that was printed, which is also the preview. */
@@ -49,7 +43,7 @@ export async function listMissingImagePaths(
 async function encodeImages(
   { files, images }: ReportServices,
   { inspection, profile }: ReportInput,
-  { signal, onProgress }: GenerateReportOptions,
+  { signal, onProgress }: TaskOptions,
 ): Promise<{ dataUris: ReportImages; failedImagePaths: string[] }> {
   const missingPaths = await listMissingImagePaths(files, inspection, profile);
   const queue = listPrintImages(inspection, profile).filter(
@@ -92,7 +86,7 @@ async function deleteOtherPdfs(files: FileStore, inspectionId: string, pdfPath: 
 async function printReport(
   services: ReportServices,
   input: ReportInput,
-  options: GenerateReportOptions,
+  options: TaskOptions,
 ): Promise<GeneratedReport> {
   const { files, printer } = services;
   const { inspection } = input;
@@ -124,7 +118,7 @@ async function printReport(
 export function generateReport(
   services: ReportServices,
   input: ReportInput,
-  options: GenerateReportOptions,
+  options: TaskOptions,
 ): Promise<GeneratedReport> {
   return rejectOnAbort(printReport(services, input, options), options.signal);
 }

@@ -2,13 +2,9 @@ import { BACKUP_FORMAT, BACKUP_FORMAT_VERSION, type Backup } from '@/domain/back
 import type { CodePack } from '@/domain/codePack';
 import { findNearestPack, listLatestPacks } from '@/domain/codePackVersions';
 import type { Inspection } from '@/domain/inspection';
-import type { TaskOptions } from '@/services/archive/archiver';
-import {
-  processSequentially,
-  scaleProgress,
-  type ArchiveServices,
-} from '@/services/backup/staging';
+import type { ArchiveServices } from '@/services/backup/staging';
 import { writeBackupFile, type BackupFile } from '@/services/backup/writeBackupFile';
+import { processSequentially, scaleProgress, type TaskOptions } from '@/services/tasks';
 
 import { isBundledPack } from '../codePackStore';
 import { UnreadableInspectionError } from '../inspectionStore';

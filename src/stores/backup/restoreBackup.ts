@@ -1,8 +1,11 @@
-import { throwIfAborted } from '@/services/abort';
-import type { TaskOptions } from '@/services/archive/archiver';
 import type { ExtractedBackup } from '@/services/backup/extractBackupFile';
-import { processSequentially, scaleProgress } from '@/services/backup/staging';
 import type { Services } from '@/services/services';
+import {
+  processSequentially,
+  scaleProgress,
+  throwIfAborted,
+  type TaskOptions,
+} from '@/services/tasks';
 
 import type { AppStores } from '../loadAppStores';
 import { ACTIVE_RECORD_SET_KEY, createRecordKeys, loadRecordKeys } from '../persistence/recordKeys';

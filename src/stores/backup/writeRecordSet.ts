@@ -4,8 +4,7 @@ import { storedInspectionSchema, type Inspection } from '@/domain/inspection';
 import { listImagePaths, markRestored } from '@/domain/inspectionEdits';
 import { mergeInspections, mergeProfiles, mergeSavedNotes } from '@/domain/merge';
 import { listProfileImagePaths, type Profile } from '@/domain/profile';
-import type { TaskOptions } from '@/services/archive/archiver';
-import { processSequentially, scaleProgress } from '@/services/backup/staging';
+import { processSequentially, scaleProgress, type TaskOptions } from '@/services/tasks';
 
 import { loadInspectionIndex } from '../inspectionIndex';
 import type { AppStores } from '../loadAppStores';
