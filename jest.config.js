@@ -19,7 +19,7 @@ const createPlatformProject = (platform) => ({
     ],
   },
   transformIgnorePatterns: [
-    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@noble|@shopify/flash-list|standard-navigation))',
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@noble|p-map|@shopify/flash-list|standard-navigation))',
     '/node_modules/@react-native/babel-preset/',
   ],
   moduleNameMapper,
@@ -34,7 +34,7 @@ module.exports = {
       testMatch: ['<rootDir>/test/**/*.test.ts'],
       testPathIgnorePatterns: [PLATFORM_TEST_PATTERN],
       transform,
-      transformIgnorePatterns: ['/node_modules/(?!expo/virtual|@noble)'],
+      transformIgnorePatterns: ['/node_modules/(?!expo/virtual|@noble|p-map)'],
       moduleNameMapper,
     },
     createPlatformProject('ios'),

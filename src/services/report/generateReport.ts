@@ -1,3 +1,5 @@
+import pMap from 'p-map';
+
 import { getReportDirectory } from '@/domain/filePaths';
 import type { Inspection } from '@/domain/inspection';
 import { computeReportHash } from '@/domain/inspectionStatus';
@@ -9,7 +11,7 @@ import type { FileStore } from '@/services/files/fileStore';
 import type { Services } from '@/services/services';
 
 import { rejectOnAbort, throwIfAborted, type TaskOptions } from '../tasks';
-import { encodePrintImage, listPrintImages } from './printImages';
+import { encodePrintImage, listPrintImages, type PrintImage } from './printImages';
 
 type ReportServices = Pick<Services, 'files' | 'images' | 'printer'>;
 
@@ -46,27 +48,25 @@ async function encodeImages(
   { signal, onProgress }: TaskOptions,
 ): Promise<{ dataUris: ReportImages; failedImagePaths: string[] }> {
   const missingPaths = await listMissingImagePaths(files, inspection, profile);
-  const queue = listPrintImages(inspection, profile).filter(
+  const availableImages = listPrintImages(inspection, profile).filter(
     (image) => !missingPaths.includes(image.path),
   );
-  const imageCount = queue.length;
+
   const dataUris = new Map<string, string>();
   const failedImagePaths: string[] = [];
 
-  async function drainQueue(): Promise<void> {
-    for (let image = queue.shift(); image; image = queue.shift()) {
-      try {
-        dataUris.set(image.path, await encodePrintImage(images, files.getUri(image.path), image));
-      } catch {
-        failedImagePaths.push(image.path);
-      }
-      throwIfAborted(signal);
-      const finishedCount = dataUris.size + failedImagePaths.length;
-      onProgress((finishedCount / imageCount) * PROGRESS_BEFORE_PRINTING);
+  async function encodeImage(image: PrintImage): Promise<void> {
+    try {
+      dataUris.set(image.path, await encodePrintImage(images, files.getUri(image.path), image));
+    } catch {
+      failedImagePaths.push(image.path);
     }
+    throwIfAborted(signal);
+    const finishedCount = dataUris.size + failedImagePaths.length;
+    onProgress((finishedCount / availableImages.length) * PROGRESS_BEFORE_PRINTING);
   }
 
-  await Promise.all(Array.from({ length: MAX_CONCURRENT_ENCODINGS }, drainQueue));
+  await pMap(availableImages, encodeImage, { concurrency: MAX_CONCURRENT_ENCODINGS });
   return { dataUris, failedImagePaths };
 }
 

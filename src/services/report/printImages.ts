@@ -4,7 +4,7 @@ import type { Profile } from '@/domain/profile';
 import { findPrintedSignature } from '@/domain/signatures';
 import type { ImageProcessor, ResizeOptions } from '@/services/images/imageProcessor';
 
-interface PrintImage {
+export interface PrintImage {
   path: string;
   options: ResizeOptions;
   maxByteCount: number;
