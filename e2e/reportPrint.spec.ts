@@ -67,13 +67,13 @@ async function listLayoutErrors(page: Page, input: ReportInput, images: ReportIm
     const getBottom = (node: Element | null) => node?.getBoundingClientRect().bottom ?? 0;
     const getPaddingBottom = (node: Element) => parseFloat(getComputedStyle(node).paddingBottom);
     return [
-      ...describe('.block, .block *:has(> .text, > .badge), .text', 'too wide', (node) => {
+      ...listProblems('.block, .block *:has(> .text, > .badge), .text', 'too wide', (node) => {
         return node.scrollWidth > node.clientWidth;
       }),
-      ...describe('.block', 'wrong height', (node) => {
+      ...listProblems('.block', 'wrong height', (node) => {
         return Math.abs(getBottom(node.lastElementChild) - getBottom(node)) > 0.5;
       }),
-      ...describe('.page', 'page overflows', (node) => {
+      ...listProblems('.page', 'page overflows', (node) => {
         return getBottom(node.querySelector('.blocks')) > getBottom(node) - getPaddingBottom(node);
       }),
     ];

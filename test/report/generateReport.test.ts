@@ -38,29 +38,29 @@ async function setUpReport(inspection: Inspection = answerLidItem()) {
   };
   const controller = new AbortController();
   const fractions: number[] = [];
-  const generate = (printedInspection = inspection) =>
+  const runGeneration = (printedInspection = inspection) =>
     generateReport(services, createInput(printedInspection, { logoPath: null }), {
       signal: controller.signal,
       onProgress: (fraction) => fractions.push(fraction),
     });
   const listPdfs = () => files.listFiles('reports');
-  return { files, encodeImage, printToPdf, controller, fractions, generate, listPdfs };
+  return { files, encodeImage, printToPdf, controller, fractions, runGeneration, listPdfs };
 }
 
 describe('generateReport', () => {
   test("stores the PDF under the inspection's report directory, named for address and date", async () => {
-    const { generate } = await setUpReport();
+    const { runGeneration } = await setUpReport();
 
-    expect((await generate()).pdfPath).toMatch(
+    expect((await runGeneration()).pdfPath).toMatch(
       /^reports\/test\/.+\/Septic-Report-12-B-Pena-Rd-3-Austin-TX-2027-01-08\.pdf$/,
     );
   });
 
   test('describes what it printed', async () => {
     const inspection = answerLidItem();
-    const { generate, printToPdf } = await setUpReport(inspection);
+    const { runGeneration, printToPdf } = await setUpReport(inspection);
 
-    expect(await generate()).toMatchObject({
+    expect(await runGeneration()).toMatchObject({
       html: printToPdf.mock.calls[0][0],
       byteCount: PDF_TEXT.length,
       pageCount: 4,
@@ -69,47 +69,49 @@ describe('generateReport', () => {
   });
 
   test('reports progress that rises to 1', async () => {
-    const { generate, fractions } = await setUpReport(addLidPhotos(answerLidItem(), 4));
-    await generate();
+    const { runGeneration, fractions } = await setUpReport(addLidPhotos(answerLidItem(), 4));
+    await runGeneration();
 
     expect(fractions.map((fraction) => Math.round(fraction * 10))).toEqual([2, 4, 6, 8, 8, 10]);
   });
 
   test('deletes the previous PDF', async () => {
-    const { generate, listPdfs } = await setUpReport();
-    await generate();
-    const report = await generate(editRecord(answerLidItem(), 'details', { address: '5 Elm St' }));
+    const { runGeneration, listPdfs } = await setUpReport();
+    await runGeneration();
+    const report = await runGeneration(
+      editRecord(answerLidItem(), 'details', { address: '5 Elm St' }),
+    );
 
     expect(await listPdfs()).toEqual([report.pdfPath]);
   });
 
   test('keeps the new PDF when it deletes a file directly in the report directory', async () => {
-    const { generate, files, listPdfs } = await setUpReport();
+    const { runGeneration, files, listPdfs } = await setUpReport();
     await files.writeText('reports/test/stray.pdf', PDF_TEXT);
-    const report = await generate();
+    const report = await runGeneration();
 
     expect(await listPdfs()).toEqual([report.pdfPath]);
   });
 
   test('keeps the previous PDF when printing fails', async () => {
-    const { generate, printToPdf, listPdfs } = await setUpReport();
-    const previousReport = await generate();
+    const { runGeneration, printToPdf, listPdfs } = await setUpReport();
+    const previousReport = await runGeneration();
     printToPdf.mockRejectedValue(new Error('Print failed'));
 
-    await expect(generate()).rejects.toThrow('Print failed');
+    await expect(runGeneration()).rejects.toThrow('Print failed');
     expect(await listPdfs()).toEqual([previousReport.pdfPath]);
   });
 
   test('rejects an empty PDF', async () => {
-    const { generate, files, printToPdf } = await setUpReport();
+    const { runGeneration, files, printToPdf } = await setUpReport();
     await files.writeText('cache/empty.pdf', '');
     printToPdf.mockResolvedValue(files.getUri('cache/empty.pdf'));
 
-    await expect(generate()).rejects.toThrow('empty file');
+    await expect(runGeneration()).rejects.toThrow('empty file');
   });
 
   test('does not print after an abort during encoding', async () => {
-    const { generate, encodeImage, printToPdf, controller } = await setUpReport(
+    const { runGeneration, encodeImage, printToPdf, controller } = await setUpReport(
       addLidPhotos(answerLidItem(), 20),
     );
     encodeImage.mockImplementation(async () => {
@@ -117,38 +119,40 @@ describe('generateReport', () => {
       return 'AAAA';
     });
 
-    await expect(generate()).rejects.toMatchObject({ name: 'AbortError' });
+    await expect(runGeneration()).rejects.toMatchObject({ name: 'AbortError' });
     await new Promise(setImmediate);
     expect(printToPdf).not.toHaveBeenCalled();
   });
 
   test('rejects on abort without waiting for the printer', async () => {
-    const { generate, printToPdf, controller } = await setUpReport();
+    const { runGeneration, printToPdf, controller } = await setUpReport();
     printToPdf.mockImplementation(() => new Promise(() => controller.abort()));
 
-    await expect(generate()).rejects.toMatchObject({ name: 'AbortError' });
+    await expect(runGeneration()).rejects.toMatchObject({ name: 'AbortError' });
   });
 
   test('prints the other photos when one cannot be decoded, and returns its path', async () => {
-    const { generate, encodeImage } = await setUpReport(addLidPhotos(answerLidItem(), 3));
+    const { runGeneration, encodeImage } = await setUpReport(addLidPhotos(answerLidItem(), 3));
     encodeImage.mockRejectedValueOnce(new Error('Could not decode the image'));
 
-    const { html, failedImagePaths } = await generate();
+    const { html, failedImagePaths } = await runGeneration();
 
     expect(html.match(/data:image\/jpeg/g)).toHaveLength(2);
     expect(failedImagePaths).toEqual(['inspections/test/photo-1.jpg']);
   });
 
   test('prints a placeholder for a photo whose file is missing', async () => {
-    const { generate } = await setUpReport();
+    const { runGeneration } = await setUpReport();
 
-    expect((await generate(addLidPhoto(answerLidItem()))).html).toContain('Photo not available');
+    expect((await runGeneration(addLidPhoto(answerLidItem()))).html).toContain(
+      'Photo not available',
+    );
   });
 });
 
 describe('print copies', () => {
   test('encodes at most four images at a time', async () => {
-    const { generate, encodeImage } = await setUpReport(addLidPhotos(answerLidItem(), 20));
+    const { runGeneration, encodeImage } = await setUpReport(addLidPhotos(answerLidItem(), 20));
     let activeCount = 0;
     let peakCount = 0;
     encodeImage.mockImplementation(async () => {
@@ -158,7 +162,7 @@ describe('print copies', () => {
       activeCount -= 1;
       return 'AAAA';
     });
-    await generate();
+    await runGeneration();
 
     expect(peakCount).toBe(4);
   });
@@ -168,8 +172,10 @@ describe('print copies', () => {
     [60, 716],
     [300, 320],
   ])('encodes each of %i photos once at %i px', async (photoCount, expectedEdge) => {
-    const { generate, encodeImage } = await setUpReport(addLidPhotos(answerLidItem(), photoCount));
-    await generate();
+    const { runGeneration, encodeImage } = await setUpReport(
+      addLidPhotos(answerLidItem(), photoCount),
+    );
+    await runGeneration();
 
     expect(encodeImage.mock.calls.map(([, options]) => options.maxEdge)).toEqual(
       Array(photoCount).fill(expectedEdge),
@@ -177,10 +183,10 @@ describe('print copies', () => {
   });
 
   test('stays within the size limit when photos compress badly', async () => {
-    const { generate, encodeImage } = await setUpReport(addLidPhotos(answerLidItem(), 60));
+    const { runGeneration, encodeImage } = await setUpReport(addLidPhotos(answerLidItem(), 60));
     encodeImage.mockImplementation(async (_uri, { maxEdge }) => 'A'.repeat(maxEdge ** 2));
 
-    expect((await generate()).html.length * 0.75).toBeLessThan(7_000_000);
+    expect((await runGeneration()).html.length * 0.75).toBeLessThan(7_000_000);
   });
 });
 
