@@ -1,3 +1,7 @@
+import { strToU8 } from 'fflate';
+
+const AS_LATIN1 = true;
+
 export async function encodeBase64(blob: Blob): Promise<string> {
   const dataUrl = await new Promise<string>((resolve, reject) => {
     const reader = new FileReader();
@@ -9,7 +13,7 @@ export async function encodeBase64(blob: Blob): Promise<string> {
 }
 
 export function decodeBase64(base64: string): Blob {
-  return new Blob([Uint8Array.from(atob(base64), (character) => character.charCodeAt(0))]);
+  return new Blob([strToU8(atob(base64), AS_LATIN1)]);
 }
 
 export function getDataUrlPayload(dataUrl: string): string {

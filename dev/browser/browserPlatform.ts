@@ -24,6 +24,7 @@ import { BrowserSignaturePad } from './BrowserSignaturePad';
 import { browserMailer, MailComposer } from './MailComposer';
 import {
   batchColorSchemeChanges,
+  keepCoveredScreenLayout,
   keepFocusWhileScrolling,
   simulateGrowingInputs,
   simulateNotch,
@@ -44,6 +45,7 @@ export async function createPlatform(): Promise<DevPlatform> {
   simulateGrowingInputs();
   if (getDevSetting('safeArea') === 'notch') simulateNotch();
   keepFocusWhileScrolling();
+  keepCoveredScreenLayout();
   batchColorSchemeChanges();
   await loadBlobs();
 

@@ -72,6 +72,15 @@ export function batchColorSchemeChanges(): void {
   });
 }
 
+/**
+ * On a phone a covered screen keeps its layout. The web navigator gives it `display: none`, where
+ * FlashList measures every card as 0 px high and therefore mounts them all.
+ */
+export function keepCoveredScreenLayout(): void {
+  const selector = '[aria-hidden="true"][style*="display: none"]';
+  addStyleRule(`${selector} { display: flex !important; visibility: hidden; }`);
+}
+
 /** A phone's multiline input grows with its text. A textarea keeps its height by default. */
 export function simulateGrowingInputs(): void {
   addStyleRule('textarea { field-sizing: content; }');
