@@ -28,7 +28,8 @@ export function InspectionScope({ inspectionId, children }: InspectionScopeProps
 
   useEffect(() => {
     inspections.openInspection(inspectionId).catch(() => setIsUnreadable(true));
-    return () => inspections.closeInspection(inspectionId);
+    // React unsubscribes the children after this cleanup. Closing first would make each one throw.
+    return () => queueMicrotask(() => inspections.closeInspection(inspectionId));
   }, [inspections, inspectionId]);
 
   if (state === 'open') {
