@@ -12,7 +12,8 @@ import { writeContactSheets, type Frame } from './writeContactSheets';
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../output/screenshots');
 
 const colorSchemeSchema = z.enum(['light', 'dark'], 'COLOR_SCHEME must be light or dark');
-const { COLOR_SCHEME, SCENE = '' } = process.env;
+const COLOR_SCHEME = process.env.COLOR_SCHEME;
+const SCENE = process.env.SCENE ?? '';
 const colorSchemes = COLOR_SCHEME
   ? [colorSchemeSchema.parse(COLOR_SCHEME)]
   : colorSchemeSchema.options;

@@ -36,7 +36,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   };
   return (
     <View style={[isVertical ? styles.sideBar : styles.bottomBar, barStyle]}>
-      <View role="tablist" style={!isVertical && styles.tabRow}>
+      <View role="tablist" style={isVertical ? styles.tabColumn : styles.tabRow}>
         {state.routes.map(({ key, name }, index) => {
           const isSelected = index === state.index;
           const icon = TAB_ICONS[name]?.[isSelected ? 'selected' : 'unselected'];
@@ -71,9 +71,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 const styles = StyleSheet.create({
   bottomBar: { borderTopWidth: 1, alignItems: 'center' },
   sideBar: { borderRightWidth: 1, justifyContent: 'center', paddingHorizontal: spacing.sm },
+  tabColumn: { flex: 1, maxHeight: 320, justifyContent: 'space-evenly' },
   tabRow: { flexDirection: 'row', width: '100%', maxWidth: sizes.contentWidth },
-  tabInRow: { flex: 1 },
-  tab: { alignItems: 'center', gap: 2, paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  tabInRow: { flex: 1, paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  tab: { alignItems: 'center', gap: 2 },
   pill: {
     width: 60,
     height: 32,

@@ -8,11 +8,11 @@ import { Row } from '@/components/ui/Row';
 import { useServices } from '@/contexts/appContexts';
 import { editItem, type ItemAnswer } from '@/domain/checklistEdits';
 import { useEditInspection, useInspectionSelector } from '@/hooks/useInspection';
+import { useItemMenu } from '@/hooks/useItemMenu';
 import { useLayout } from '@/hooks/useLayout';
 import { usePhotoCapture } from '@/hooks/usePhotoCapture';
 
 import { FindingChips } from './FindingChips';
-import { ItemMenuButton } from './ItemMenuButton';
 import { ItemPhotos } from './ItemPhotos';
 import { ItemTitle } from './ItemTitle';
 import { ItemValueField } from './ItemValueField';
@@ -25,6 +25,7 @@ export function ChecklistRow({ itemId }: { itemId: string }) {
   const editInspection = useEditInspection();
   const { haptics } = useServices();
   const { isCapturing, takePhoto, pickPhotos } = usePhotoCapture(itemId);
+  const openMenu = useItemMenu();
   const { isNarrow } = useLayout();
   if (!item) return null;
 
@@ -34,10 +35,16 @@ export function ChecklistRow({ itemId }: { itemId: string }) {
     editInspection((inspection) => editItem(inspection, itemId, changes));
   const editNote = (text: string) => editAnswer({ note: text });
   const menuButton = (
-    <ItemMenuButton
-      item={item}
-      onPickPhotos={pickPhotos}
-      onClearStatus={() => editAnswer({ status: 'unanswered' })}
+    <IconButton
+      icon="ellipsis-vertical"
+      color="textSecondary"
+      label={`Options: ${label}`}
+      onPress={() =>
+        openMenu(item, {
+          onPickPhotos: pickPhotos,
+          onClearStatus: () => editAnswer({ status: 'unanswered' }),
+        })
+      }
     />
   );
 

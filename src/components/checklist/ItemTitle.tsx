@@ -7,7 +7,7 @@ import { spacing } from '@/constants/theme';
 export function ItemTitle({ label, menuButton }: { label: string; menuButton: ReactNode }) {
   return (
     <View style={styles.row}>
-      <Text variant="cardTitle" style={styles.label}>
+      <Text variant="cardTitle" style={[styles.label, !menuButton && styles.fullWidthLabel]}>
         {label}
       </Text>
       {menuButton}
@@ -24,4 +24,5 @@ const styles = StyleSheet.create({
     marginRight: -spacing.lg,
   },
   label: { flex: 1, paddingVertical: spacing.md },
+  fullWidthLabel: { paddingRight: spacing.sm },
 });

@@ -12,6 +12,7 @@ interface PaywallLayoutProps {
   actions: ReactNode;
 }
 
+/** At the default text size. */
 const COLUMN_WIDTH = 480;
 
 export function PaywallLayout({ children, closeButton, actions }: PaywallLayoutProps) {
@@ -19,13 +20,14 @@ export function PaywallLayout({ children, closeButton, actions }: PaywallLayoutP
   // The mark's navy tile has too little contrast with the dark surface.
   const backgroundColor = isDark ? colors.background : colors.surface;
   const insets = useSafeAreaInsets();
-  const { isNarrow, isShort } = useLayout();
+  const { isNarrow, isShort, fontScale } = useLayout();
   // Where fixed actions would leave no room, they scroll with the content.
   const areActionsFixed = !isNarrow && !isShort;
   const edge = { borderColor: colors.border };
   // An iOS page sheet starts below the status bar.
   const paddingTop = Platform.OS === 'ios' ? 0 : insets.top;
-  const footer = <View style={[styles.column, styles.actions]}>{actions}</View>;
+  const column = [styles.column, { maxWidth: COLUMN_WIDTH * fontScale }];
+  const footer = <View style={[column, styles.actions]}>{actions}</View>;
 
   return (
     <View style={[styles.screen, { backgroundColor, paddingTop, paddingBottom: insets.bottom }]}>
@@ -33,7 +35,7 @@ export function PaywallLayout({ children, closeButton, actions }: PaywallLayoutP
         {closeButton}
       </View>
       <ScrollView contentContainerStyle={styles.scrollContent}>
-        <View style={[styles.column, styles.content]}>{children}</View>
+        <View style={[column, styles.content]}>{children}</View>
         {!areActionsFixed && footer}
       </ScrollView>
       {areActionsFixed && <View style={[styles.ruleAbove, edge]}>{footer}</View>}
@@ -49,7 +51,6 @@ const styles = StyleSheet.create({
   scrollContent: { flexGrow: 1 },
   column: {
     width: '100%',
-    maxWidth: COLUMN_WIDTH,
     alignSelf: 'center',
     paddingHorizontal: spacing.xl,
   },

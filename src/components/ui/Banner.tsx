@@ -50,7 +50,9 @@ export function Banner({ title, message, tone = 'info', icon, action }: BannerPr
         {!isActionBelow && actionButton}
       </Row>
       {isActionBelow && action && (
-        <View style={[styles.actionBelow, !isNarrow && styles.indented]}>{actionButton}</View>
+        <View style={[styles.actionBelow, isNarrow ? styles.padded : styles.indented]}>
+          {actionButton}
+        </View>
       )}
     </View>
   );
@@ -67,5 +69,6 @@ const styles = StyleSheet.create({
   text: { flex: 1, gap: 2, paddingTop: 2 },
   action: { justifyContent: 'center' },
   actionBelow: { alignItems: 'flex-start', marginTop: -spacing.md },
+  padded: { paddingBottom: spacing.sm },
   indented: { paddingLeft: 34 },
 });

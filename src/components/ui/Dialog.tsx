@@ -45,6 +45,7 @@ export function Dialog({ title, message, tone = 'info', icon, onDismiss, childre
         styles.backdrop,
         {
           backgroundColor: theme.colors.scrim,
+          paddingHorizontal: Math.max(insets.left, insets.right, spacing.lg),
           paddingTop: insets.top + spacing.sm,
           paddingBottom: insets.bottom + spacing.sm,
         },
@@ -92,7 +93,6 @@ const styles = StyleSheet.create({
   backdrop: {
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.lg,
   },
   dialog: {
     width: '100%',

@@ -59,7 +59,8 @@ export function Screen({ children, header, footer, isScrollable = true, scrollRe
             styles.footerBar,
             {
               backgroundColor: colors.surface,
-              borderColor: colors.border,
+              borderColor: colors.track,
+              boxShadow: `0 -2px 8px ${colors.shadow}`,
               paddingBottom: bottomInset,
             },
           ]}

@@ -1,21 +1,20 @@
-import { IconButton } from '@/components/ui/IconButton';
 import { useDialogs, type DialogChoice } from '@/contexts/dialogContext';
 import { isCustomItem } from '@/domain/checklist';
 import type { ChecklistItem } from '@/domain/inspection';
-import { useItemDeletion } from '@/hooks/useItemDeletion';
 
-interface ItemMenuButtonProps {
-  item: ChecklistItem;
+import { useItemDeletion } from './useItemDeletion';
+
+interface ItemMenuActions {
   onPickPhotos(): void;
   onClearStatus(): void;
 }
 
-/** Opens the menu of an item's less frequent actions. */
-export function ItemMenuButton({ item, onPickPhotos, onClearStatus }: ItemMenuButtonProps) {
+/** Returns a function that offers an item's less frequent actions. */
+export function useItemMenu(): (item: ChecklistItem, actions: ItemMenuActions) => Promise<void> {
   const { askChoice } = useDialogs();
   const deleteItem = useItemDeletion();
 
-  async function openMenu(): Promise<void> {
+  return async (item, { onPickPhotos, onClearStatus }) => {
     const choices: DialogChoice<{ run(): void }>[] = [
       { label: 'Add photos from library', value: { run: onPickPhotos }, variant: 'secondary' },
     ];
@@ -28,14 +27,5 @@ export function ItemMenuButton({ item, onPickPhotos, onClearStatus }: ItemMenuBu
     }
     const text = { title: item.label, message: item.section };
     (await askChoice({ ...text, icon: 'checkbox-outline', choices }))?.run();
-  }
-
-  return (
-    <IconButton
-      icon="ellipsis-vertical"
-      color="textSecondary"
-      label={`Options: ${item.label}`}
-      onPress={openMenu}
-    />
-  );
+  };
 }
