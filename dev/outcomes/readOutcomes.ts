@@ -21,12 +21,15 @@ export function addValueReadOutcomes(keyValueStore: KeyValueStore): KeyValueStor
   };
 }
 
+/** A damaged photo has a size, but does not load. */
 export function addFileReadOutcomes(files: FileStore): FileStore {
-  const resolvePath = (path: string) =>
-    getDevSetting('reading') === 'missingPhotos' ? path.replace(/\.jpg$/, '-missing.jpg') : path;
+  const resolvePath = (path: string, failingOutcomes: string[]) =>
+    failingOutcomes.includes(getDevSetting('reading'))
+      ? path.replace(/\.jpg$/, '-missing.jpg')
+      : path;
   return {
     ...files,
-    getUri: (path) => files.getUri(resolvePath(path)),
-    getFileSize: (path) => files.getFileSize(resolvePath(path)),
+    getUri: (path) => files.getUri(resolvePath(path, ['missingPhotos', 'damagedPhotos'])),
+    getFileSize: (path) => files.getFileSize(resolvePath(path, ['missingPhotos'])),
   };
 }

@@ -24,7 +24,15 @@ export const DEV_SETTING_DEFINITIONS = {
   disk: { label: 'Disk', options: ['works', 'full'] },
   reading: {
     label: 'Reading stored data',
-    options: ['works', 'hangs', 'fails', 'corruptInspections', 'corruptProfile', 'missingPhotos'],
+    options: [
+      'works',
+      'hangs',
+      'fails',
+      'corruptInspections',
+      'corruptProfile',
+      'missingPhotos',
+      'damagedPhotos',
+    ],
   },
   datePicker: { label: 'Date picker', options: ['works', 'crashes'] },
   printer: { label: 'PDF printing', options: ['works', 'slow', 'hangs', 'fails'] },

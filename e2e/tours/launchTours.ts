@@ -1,4 +1,4 @@
-import { completeFirstRun, fillField, getButton, getField } from '../support/jobSteps';
+import { completeFirstRun, fillField, getButton, getField, openTab } from '../support/jobSteps';
 import { setDevSettings } from '../support/openApp';
 import {
   DRAFT_ADDRESS,
@@ -90,6 +90,16 @@ export const faultTour: Tour = {
     await pressButton(page, 'Mark up');
     await visitScene('markup-missing', await findText(page, /not on this device yet/));
     await pressButton(page, 'Done');
+    await pressButton(page, 'Close');
+    await setDevSettings(page, { reading: 'damagedPhotos' });
+    await pressButton(page, /^Photo 1: /);
+    await visitScene('photo-damaged', await findText(page, /file is damaged/));
+    await pressButton(page, 'Close');
+    await openTab(page, 'Report');
+    await pressButton(page, 'Generate PDF');
+    await visitScene('pictures-not-printed', await findText(page, /did not print/));
+    await pressButton(page, 'Details');
+    await visitDialog(page, visitScene, 'pictures-not-printed-details', 'OK');
     await pressButton(page, 'Close');
     await pressButton(page, 'Back');
 

@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { Children, useEffect, type ReactNode } from 'react';
 import { BackHandler, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,6 +16,9 @@ import { getToneColors, TONE_ICONS } from './tones';
 
 /** At the default text size. */
 const DIALOG_WIDTH = 380;
+/** These stay in view while a long message scrolls. A longer menu scrolls with its title. */
+const MAX_FIXED_BUTTON_COUNT = 3;
+const PADDING = spacing.lg + spacing.xs;
 
 interface DialogProps extends DialogText {
   onDismiss(): void;
@@ -36,6 +39,13 @@ export function Dialog({ title, message, tone = 'info', icon, onDismiss, childre
     });
     return () => subscription.remove();
   }, [onDismiss]);
+
+  const areButtonsFixed = Children.count(children) <= MAX_FIXED_BUTTON_COUNT;
+  const buttons = (
+    <View style={styles.buttons}>
+      <MaxFontScaleContext value={FOOTER_MAX_FONT_SCALE}>{children}</MaxFontScaleContext>
+    </View>
+  );
 
   return (
     <Animated.View
@@ -62,28 +72,25 @@ export function Dialog({ title, message, tone = 'info', icon, onDismiss, childre
           { backgroundColor: theme.colors.surface, maxWidth: DIALOG_WIDTH * fontScale },
         ]}
       >
-        <ScrollView
-          alwaysBounceVertical={false}
-          persistentScrollbar
-          contentContainerStyle={styles.content}
-        >
-          {!isNarrow && !isShort && (
-            <IconDisc
-              name={icon ?? TONE_ICONS[tone]}
-              size={60}
-              colors={getToneColors(theme, tone)}
-            />
-          )}
-          <Text variant="heading" role="heading" isCentered>
-            {title}
-          </Text>
-          <Text color="textSecondary" isCentered>
-            {message}
-          </Text>
-          <View style={styles.buttons}>
-            <MaxFontScaleContext value={FOOTER_MAX_FONT_SCALE}>{children}</MaxFontScaleContext>
+        <ScrollView alwaysBounceVertical={false} persistentScrollbar style={styles.scrollView}>
+          <View style={styles.text}>
+            {!isNarrow && !isShort && (
+              <IconDisc
+                name={icon ?? TONE_ICONS[tone]}
+                size={60}
+                colors={getToneColors(theme, tone)}
+              />
+            )}
+            <Text variant="heading" role="heading" isCentered>
+              {title}
+            </Text>
+            <Text color="textSecondary" isCentered>
+              {message}
+            </Text>
           </View>
+          {!areButtonsFixed && buttons}
         </ScrollView>
+        {areButtonsFixed && buttons}
       </View>
     </Animated.View>
   );
@@ -100,6 +107,8 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderRadius: radius.card + spacing.xs,
   },
-  content: { alignItems: 'center', gap: spacing.md, padding: spacing.lg + spacing.xs },
-  buttons: { alignSelf: 'stretch', gap: spacing.sm, marginTop: spacing.sm },
+  // Yoga would let a growing child stretch the dialog to the screen's height.
+  scrollView: { flexGrow: 0 },
+  text: { alignItems: 'center', gap: spacing.md, padding: PADDING, paddingBottom: spacing.sm },
+  buttons: { gap: spacing.sm, padding: PADDING, paddingTop: spacing.md },
 });
