@@ -8,7 +8,7 @@ test('a backup restores on a new phone, which prints the report with its photos'
   page: oldPhone,
   browser,
 }) => {
-  await openApp(oldPhone, { sampleData: 'handful' });
+  await openApp(oldPhone, { sampleData: 'count5' });
   await openTab(oldPhone, 'Settings');
   await getButton(oldPhone, /^Backup and restore/).click();
   await getButton(oldPhone, 'Back up now').click();

@@ -10,13 +10,13 @@ test('the dev panel loads the sample data', async ({ page }) => {
   await openApp(page, { panelHandle: 'visible' });
 
   await getButton(page, 'Open the dev panel').click();
-  await page.getByRole('radio', { name: 'handful' }).click();
+  await page.getByRole('radio', { name: 'count5' }).click();
 
   await expect(page.getByText(SAMPLE_ADDRESS)).toBeVisible();
 });
 
 test('the dev panel resets the app to its first run', async ({ page }) => {
-  await openApp(page, { panelHandle: 'visible', sampleData: 'handful' });
+  await openApp(page, { panelHandle: 'visible', sampleData: 'count5' });
 
   await getButton(page, 'Open the dev panel').click();
   await page.getByRole('radio', { name: 'empty' }).click();

@@ -24,7 +24,7 @@ async function openDraftInspection(page: Page) {
 }
 
 test.beforeEach(async ({ page }) => {
-  await openApp(page, { sampleData: 'handful' });
+  await openApp(page, { sampleData: 'count5' });
   await openDraftInspection(page);
 });
 

@@ -10,7 +10,7 @@ const FULLY_VISIBLE = { ratio: 1 };
 test.describe('at 320 pt and 200% text', () => {
   test.use({ viewport: VIEWPORTS.small });
   test.beforeEach(({ page }) =>
-    openApp(page, { sampleData: 'handful', sampleUnlock: 'locked', textScale: '2' }),
+    openApp(page, { sampleData: 'count5', sampleUnlock: 'locked', textScale: '2' }),
   );
 
   test('the first address shows below the search field and a banner', async ({ page }) => {
@@ -40,7 +40,7 @@ test.describe('at 320 pt and 200% text', () => {
 
 test('in landscape the signature pad gets half the height at 200% text', async ({ page }) => {
   await page.setViewportSize(VIEWPORTS.landscape);
-  await openApp(page, { sampleData: 'handful', textScale: '2' });
+  await openApp(page, { sampleData: 'count5', textScale: '2' });
   await openInspection(page, DRAFT_ADDRESS);
   await openTab(page, 'Report');
   await getButton(page, /^Inspector signature/).click();

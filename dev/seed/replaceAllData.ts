@@ -21,7 +21,7 @@ import { createJobHistory, createJobInspection, SAMPLE_JOBS } from './sampleJobs
 
 type SampleSet = Exclude<DevSettings['sampleData'], 'keep'>;
 
-const INSPECTION_COUNTS = { handful: SAMPLE_JOBS.length + 1, count200: 200, count2000: 2000 };
+const INSPECTION_COUNTS = { count5: SAMPLE_JOBS.length + 1, count200: 200, count2000: 2000 };
 
 async function deleteAllData({ keyValueStore, files }: Services): Promise<void> {
   const keys = await keyValueStore.getAllKeys();
@@ -62,7 +62,7 @@ async function addInspections(services: Services, stores: AppStores, count: numb
     stores.inspections.replaceInspection(inspection.id, () => inspection);
 
   await addInspection(await createIllustratedInspection(services, getPack(stores, 'texas')));
-  for (const job of [...SAMPLE_JOBS, ...createJobHistory(count - INSPECTION_COUNTS.handful)]) {
+  for (const job of [...SAMPLE_JOBS, ...createJobHistory(count - INSPECTION_COUNTS.count5)]) {
     const pack = getPack(stores, job.systemType === 'aerobic' ? 'texas' : 'generic');
     await addInspection(createJobInspection(services.createId(), job, pack));
   }

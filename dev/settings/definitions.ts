@@ -11,7 +11,7 @@ interface DevSettingDefinition {
 export const DEV_SETTING_DEFINITIONS = {
   sampleData: {
     label: 'Replace all data with',
-    options: ['keep', 'empty', 'profile', 'handful', 'count200', 'count2000'],
+    options: ['keep', 'empty', 'profile', 'count5', 'count200', 'count2000'],
     isReadAtLaunch: true,
   },
   camera: { label: 'Camera', options: ['works', 'denied', 'cancelled', 'slow', 'fails'] },

@@ -13,7 +13,7 @@ import {
 
 export const checklistTour: Tour = {
   name: 'checklist',
-  settings: { sampleData: 'handful', camera: 'denied', photoLibrary: 'fails' },
+  settings: { sampleData: 'count5', camera: 'denied', photoLibrary: 'fails' },
   async run(page, visitScene) {
     await openInspection(page, DRAFT_ADDRESS);
     await getButton(page, 'Next unanswered').waitFor();
@@ -45,7 +45,7 @@ export const checklistTour: Tour = {
 
 export const photoTour: Tour = {
   name: 'photos',
-  settings: { sampleData: 'handful' },
+  settings: { sampleData: 'count5' },
   async run(page, visitScene) {
     await openInspection(page, FINISHED_ADDRESS);
     await visitScene('finding-with-photos', getButton(page, `Take photo: ${BAFFLE_LABEL}`));

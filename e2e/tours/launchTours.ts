@@ -36,7 +36,7 @@ export const firstRunTour: Tour = {
 
 export const listTour: Tour = {
   name: 'list',
-  settings: { sampleData: 'handful' },
+  settings: { sampleData: 'count5' },
   async run(page, visitScene) {
     await visitScene('list');
     // A small or short screen has a filter dialog in place of the row of filters.
@@ -69,7 +69,7 @@ export const listTour: Tour = {
 
 export const faultTour: Tour = {
   name: 'faults',
-  settings: { sampleData: 'handful' },
+  settings: { sampleData: 'count5' },
   async run(page, visitScene) {
     await openInspection(page, DRAFT_ADDRESS);
     await setDevSettings(page, { disk: 'full' });

@@ -8,7 +8,7 @@ const DAYS_WITHOUT_BACKUP = 40;
 
 export const backupTour: Tour = {
   name: 'backup',
-  settings: { sampleData: 'handful', zip: 'hangs' },
+  settings: { sampleData: 'count5', zip: 'hangs' },
   async run(page, visitScene) {
     await page.clock.setSystemTime(Date.now() + DAYS_WITHOUT_BACKUP * 86_400_000);
     await page.reload();
@@ -52,7 +52,7 @@ export const backupTour: Tour = {
 
 export const syncTour: Tour = {
   name: 'sync',
-  settings: { sampleData: 'handful', cloud: 'signedOut' },
+  settings: { sampleData: 'count5', cloud: 'signedOut' },
   async run(page, visitScene) {
     await openTab(page, 'Settings');
     await pressButton(page, /^Cloud sync/);

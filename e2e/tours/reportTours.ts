@@ -12,7 +12,7 @@ import {
 
 export const signingTour: Tour = {
   name: 'signing',
-  settings: { sampleData: 'handful' },
+  settings: { sampleData: 'count5' },
   async run(page, visitScene) {
     await openInspection(page, DRAFT_ADDRESS);
     await openTab(page, 'Report');
@@ -38,7 +38,7 @@ export const signingTour: Tour = {
 
 export const deliveryTour: Tour = {
   name: 'delivery',
-  settings: { sampleData: 'handful', printer: 'hangs', mail: 'fails' },
+  settings: { sampleData: 'count5', printer: 'hangs', mail: 'fails' },
   async run(page, visitScene) {
     await openInspection(page, FINISHED_ADDRESS);
     await openTab(page, 'Report');

@@ -87,7 +87,7 @@ export const codePackTour: Tour = {
 
 export const paywallTour: Tour = {
   name: 'paywall',
-  settings: { sampleData: 'handful', sampleUnlock: 'locked' },
+  settings: { sampleData: 'count5', sampleUnlock: 'locked' },
   async run(page, visitScene) {
     await visitScene('list-locked', getButton(page, 'Unlock'));
     await setDevSettings(page, { store: 'hangs' });

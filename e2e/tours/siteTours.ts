@@ -12,7 +12,7 @@ import {
 
 export const emptySiteTour: Tour = {
   name: 'site-empty',
-  settings: { sampleData: 'handful', location: 'noFix' },
+  settings: { sampleData: 'count5', location: 'noFix' },
   async run(page, visitScene) {
     await openInspection(page, DRAFT_ADDRESS);
     await openTab(page, 'Perc');
@@ -48,7 +48,7 @@ export const emptySiteTour: Tour = {
 
 export const filledSiteTour: Tour = {
   name: 'site-filled',
-  settings: { sampleData: 'handful' },
+  settings: { sampleData: 'count5' },
   async run(page, visitScene) {
     await openInspection(page, FINISHED_ADDRESS);
     await openTab(page, 'Perc');

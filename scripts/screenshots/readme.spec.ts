@@ -47,7 +47,7 @@ async function writePicture(fileName: string, images: Buffer[], options: Picture
   expect(size).toBeLessThan(MAX_FILE_BYTES);
 }
 
-test.beforeEach(({ page }) => openApp(page, { sampleData: 'handful' }));
+test.beforeEach(({ page }) => openApp(page, { sampleData: 'count5' }));
 
 test('app.png', async ({ page }) => {
   const screens: Buffer[] = [];
