@@ -27,6 +27,13 @@ test('the dev panel resets the app to its first run', async ({ page }) => {
 test('the simulated text size scales the text', async ({ page }) => {
   await openApp(page, { textScale: '2' });
 
-  const expectedSize = `${typography.cardTitle.fontSize * 2}px`;
+  const expectedSize = `${typography.heading.fontSize * 2}px`;
+  await expect(page.getByText('Set up your reports')).toHaveCSS('font-size', expectedSize);
+});
+
+test('the simulated text size stops at 150% in a footer', async ({ page }) => {
+  await openApp(page, { textScale: '2' });
+
+  const expectedSize = `${typography.cardTitle.fontSize * 1.5}px`;
   await expect(page.getByText('Get started')).toHaveCSS('font-size', expectedSize);
 });
