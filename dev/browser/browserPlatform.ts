@@ -23,7 +23,7 @@ import { browserSharer } from './browserSharer';
 import { BrowserSignaturePad } from './BrowserSignaturePad';
 import { browserMailer, MailComposer } from './MailComposer';
 import {
-  batchColorSchemeChanges,
+  forwardColorSchemeChanges,
   keepCoveredScreenLayout,
   keepFocusWhileScrolling,
   simulateGrowingInputs,
@@ -46,7 +46,7 @@ export async function createPlatform(): Promise<DevPlatform> {
   if (getDevSetting('safeArea') === 'notch') simulateNotch();
   keepFocusWhileScrolling();
   keepCoveredScreenLayout();
-  batchColorSchemeChanges();
+  forwardColorSchemeChanges();
   await loadBlobs();
 
   return {

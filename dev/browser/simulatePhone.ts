@@ -58,12 +58,14 @@ export function keepFocusWhileScrolling(): void {
 }
 
 /**
- * react-native-web's `useColorScheme` subscribes again on every render, so a component that renders
- * between two listeners misses the change. One listener that calls them all lets React batch them.
+ * On every render, react-native-web's `useColorScheme` reads its media query and subscribes again,
+ * and either can lose a pending change event. A separate query with one listener loses none.
  */
-export function batchColorSchemeChanges(): void {
+export function forwardColorSchemeChanges(): void {
   const listeners = new Set<Parameters<typeof Appearance.addChangeListener>[0]>();
-  Appearance.addChangeListener((change) => listeners.forEach((listener) => listener(change)));
+  matchMedia('(prefers-color-scheme: dark)').addEventListener('change', ({ matches }) =>
+    listeners.forEach((listener) => listener({ colorScheme: matches ? 'dark' : 'light' })),
+  );
   Object.assign(Appearance, {
     addChangeListener(listener: Parameters<typeof listeners.add>[0]) {
       listeners.add(listener);

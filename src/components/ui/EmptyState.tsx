@@ -10,7 +10,7 @@ import { IconDisc } from './IconDisc';
 import { Text } from './Text';
 
 /** At the default text size. */
-const MESSAGE_WIDTH = 320;
+export const MESSAGE_WIDTH = 320;
 
 interface EmptyStateProps {
   icon: IconName;

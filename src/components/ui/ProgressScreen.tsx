@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
+import { useLayout } from '@/hooks/useLayout';
 
 import { Button } from './Button';
-import { EmptyState } from './EmptyState';
+import { EmptyState, MESSAGE_WIDTH } from './EmptyState';
 import type { IconName } from './Icon';
 import { ProgressBar } from './ProgressBar';
 import { Screen } from './Screen';
@@ -28,13 +29,14 @@ export function ProgressScreen({
   fraction,
   onCancel,
 }: ProgressScreenProps) {
+  const { fontScale } = useLayout();
   return (
     <Screen
       header={header}
       footer={<Button label="Cancel" variant="secondary" onPress={onCancel} />}
     >
       <EmptyState icon={icon} title={title} message={`${Math.round(fraction * 100)}%`}>
-        <View style={styles.progress}>
+        <View style={[styles.progress, { maxWidth: MESSAGE_WIDTH * fontScale }]}>
           <ProgressBar label={title} fraction={fraction} />
           <Text color="textSecondary" isCentered>
             {message}
@@ -46,5 +48,5 @@ export function ProgressScreen({
 }
 
 const styles = StyleSheet.create({
-  progress: { width: '100%', maxWidth: 320, gap: spacing.lg },
+  progress: { width: '100%', gap: spacing.lg },
 });
