@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -36,6 +36,8 @@ export function InspectionsScreen() {
   usePhotoRecovery();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<InspectionFilter>('all');
+  // The typed letter shows at once, and a quick typist skips the results in between.
+  const deferredQuery = useDeferredValue(query);
   const filteredSummaries = filterSummaries(summaries, filter, getToday());
   const listState = { hasInspections: summaries.length > 0, query, filter };
 
@@ -59,7 +61,7 @@ export function InspectionsScreen() {
     >
       <View style={styles.column}>
         <FlashList
-          data={searchSummaries(filteredSummaries, query)}
+          data={searchSummaries(filteredSummaries, deferredQuery)}
           renderItem={renderCard}
           keyExtractor={(summary) => summary.id}
           numColumns={isWide ? 2 : 1}
