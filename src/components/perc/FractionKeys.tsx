@@ -35,9 +35,6 @@ export function FractionKeys({ inchesText, onChange }: FractionKeysProps) {
       <Row role="radiogroup" aria-label="Tape fraction" gap="xs" canWrap>
         {FRACTIONS.map((fraction) => {
           const isSelected = inchesText === replaceFraction(inchesText, fraction);
-          const unselectedColor = fraction.endsWith('/16')
-            ? colors.surfaceMuted
-            : colors.primaryTintStrong;
           return (
             <Touchable
               key={fraction}
@@ -49,11 +46,14 @@ export function FractionKeys({ inchesText, onChange }: FractionKeysProps) {
                 styles.key,
                 {
                   flexBasis,
-                  backgroundColor: isSelected ? colors.inverseSurface : unselectedColor,
+                  backgroundColor: isSelected ? colors.inverseSurface : colors.surfaceMuted,
                 },
               ]}
             >
-              <Text variant="label" color={isSelected ? 'onInverseSurface' : 'text'}>
+              <Text
+                variant={fraction.endsWith('/16') ? 'secondary' : 'cardTitle'}
+                color={isSelected ? 'onInverseSurface' : 'text'}
+              >
                 {fraction}
               </Text>
             </Touchable>
