@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { useServices } from '@/contexts/appContexts';
+import { useServices, useStores } from '@/contexts/appContexts';
 import { markReportGenerated } from '@/domain/inspectionStatus';
 import { generateReport, type GeneratedReport } from '@/services/report/generateReport';
 
@@ -16,6 +16,7 @@ type GenerationState =
 /** Generates the report when the screen opens, and cancels when it closes. */
 export function useReportGeneration(): { state: GenerationState; retryGeneration(): void } {
   const services = useServices();
+  const { printImageCache } = useStores();
   const profile = useProfile();
   const pack = useInspectionPack();
   const getInspection = useGetInspection();
@@ -25,7 +26,7 @@ export function useReportGeneration(): { state: GenerationState; retryGeneration
 
   const runGeneration = useEffectEvent(async (signal: AbortSignal) => {
     const report = await generateReport(
-      services,
+      { ...services, printImageCache },
       { inspection: getInspection(), profile, pack },
       {
         signal,

@@ -8,6 +8,7 @@ import {
   type SavedNote,
 } from '@/domain/profile';
 import { timestampSchema } from '@/domain/record';
+import type { PrintImageCache } from '@/services/report/encodeReportImages';
 import type { Services } from '@/services/services';
 
 import {
@@ -55,6 +56,8 @@ export interface AppStores {
   photoTarget: PersistedValue<PhotoTarget | null>;
   /** Imports outlive their screen, so a restore waits for them. */
   runningPhotoImports: Set<Promise<unknown>>;
+  /** Filled by the Report tab, and read when the PDF is generated. */
+  printImageCache: PrintImageCache;
 }
 
 /** Rejects when storage cannot be read, so that the app never starts on empty state by mistake. */
@@ -120,5 +123,6 @@ export async function loadAppStores({
     settings,
     photoTarget,
     runningPhotoImports: new Set(),
+    printImageCache: new Map(),
   };
 }

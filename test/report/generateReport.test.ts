@@ -6,7 +6,8 @@ import type { Inspection } from '@/domain/inspection';
 import { editRecord, listImagePaths } from '@/domain/inspectionEdits';
 import { computeReportHash } from '@/domain/inspectionStatus';
 import type { ResizeOptions } from '@/services/images/imageProcessor';
-import { generateReport, listMissingImagePaths } from '@/services/report/generateReport';
+import { listMissingImagePaths } from '@/services/report/encodeReportImages';
+import { generateReport } from '@/services/report/generateReport';
 
 import { createNodeFileStore } from '../../dev/node/nodeFileStore';
 import {

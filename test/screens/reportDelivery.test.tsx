@@ -89,8 +89,9 @@ test('acceptance check 12: changing an item returns a Completed inspection to Dr
 
 test('the preview names each image that could not be decoded', async () => {
   const inspection = attachPhoto(buildSignedInspection());
-  const { services } = await renderInspection({ inspection, tab: 'Report' });
+  const { services } = await renderInspection({ inspection });
   services.images.encodeImage.mockRejectedValue(new Error('Could not decode the image'));
+  await pressTab('Report');
   await pressButton('Generate PDF');
   await pressButton('Details');
   expect(

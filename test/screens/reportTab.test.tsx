@@ -106,6 +106,24 @@ describe('generating', () => {
     expect(screen.getByText(/1 picture not on this device yet/)).toBeOnTheScreen();
   });
 
+  test('a photo is shrunk once, when the Report tab opens', async () => {
+    const { services } = await renderReportTab(attachPhoto(buildSignedInspection()));
+    const countPhotoEncodings = () =>
+      services.images.encodeImage.mock.calls.filter(([uri]) => uri.endsWith('.jpg')).length;
+    expect(countPhotoEncodings()).toBe(1);
+    await pressButton('Generate PDF');
+    expect(countPhotoEncodings()).toBe(1);
+  });
+
+  test('a photo that failed when the Report tab opened is tried again', async () => {
+    const inspection = attachPhoto(buildSignedInspection());
+    const { services } = await renderInspection({ inspection });
+    services.images.encodeImage.mockRejectedValueOnce(new Error('Out of memory'));
+    await pressTab('Report');
+    await pressButton('Generate PDF');
+    expect(getPrintedText(services)).toContain(btoa(inspection.photos[0].filePath));
+  });
+
   test('cancelling while it prints leaves the inspection a Draft', async () => {
     const { services } = await renderReportTab();
     services.printer.printToPdf.mockImplementation(() => new Promise(() => {}));

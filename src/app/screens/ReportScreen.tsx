@@ -14,8 +14,9 @@ import { useDialogs } from '@/contexts/dialogContext';
 import { listReportWarnings } from '@/domain/reportWarnings';
 import { useExclusiveTask } from '@/hooks/useExclusiveTask';
 import { useInspection } from '@/hooks/useInspection';
+import { usePrintImagePreparation } from '@/hooks/usePrintImagePreparation';
 import { useProfile } from '@/hooks/useProfile';
-import { listMissingImagePaths } from '@/services/report/generateReport';
+import { listMissingImagePaths } from '@/services/report/encodeReportImages';
 
 export function ReportScreen() {
   const navigation = useNavigation();
@@ -24,6 +25,7 @@ export function ReportScreen() {
   const profile = useProfile();
   const { askConfirmation } = useDialogs();
   const { runTask } = useExclusiveTask();
+  usePrintImagePreparation();
 
   async function confirmAndGenerate(): Promise<void> {
     const missingPaths = await listMissingImagePaths(files, inspection, profile);

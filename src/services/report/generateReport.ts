@@ -1,19 +1,15 @@
-import pMap from 'p-map';
-
 import { getReportDirectory } from '@/domain/filePaths';
-import type { Inspection } from '@/domain/inspection';
 import { computeReportHash } from '@/domain/inspectionStatus';
-import type { Profile } from '@/domain/profile';
 import { createReportFileName } from '@/report/fileName';
 import { renderReport } from '@/report/renderReport';
-import type { ReportImages, ReportInput } from '@/report/reportInput';
+import type { ReportInput } from '@/report/reportInput';
 import type { FileStore } from '@/services/files/fileStore';
 import type { Services } from '@/services/services';
 
-import { rejectOnAbort, throwIfAborted, type TaskOptions } from '../tasks';
-import { encodePrintImage, listPrintImages, type PrintImage } from './printImages';
+import { rejectOnAbort, scaleProgress, throwIfAborted, type TaskOptions } from '../tasks';
+import { encodeReportImages, type EncodingServices } from './encodeReportImages';
 
-type ReportServices = Pick<Services, 'files' | 'images' | 'printer'>;
+type ReportServices = EncodingServices & Pick<Services, 'printer'>;
 
 export interface GeneratedReport {
   /** The document that was printed, which is also the preview. */
@@ -27,48 +23,7 @@ export interface GeneratedReport {
   failedImagePaths: string[];
 }
 
-/** Each encoding holds a decoded photo of about 8 MB in native memory. */
-const MAX_CONCURRENT_ENCODINGS = 4;
 const PROGRESS_BEFORE_PRINTING = 0.8;
-
-/** Lists the printed photos, signatures and logo whose file is not on this device. */
-export async function listMissingImagePaths(
-  files: FileStore,
-  inspection: Inspection,
-  profile: Profile,
-): Promise<string[]> {
-  const paths = listPrintImages(inspection, profile).map((image) => image.path);
-  const sizes = await Promise.all(paths.map((path) => files.getFileSize(path)));
-  return paths.filter((_path, index) => sizes[index] === null);
-}
-
-async function encodeImages(
-  { files, images }: ReportServices,
-  { inspection, profile }: ReportInput,
-  { signal, onProgress }: TaskOptions,
-): Promise<{ dataUris: ReportImages; failedImagePaths: string[] }> {
-  const missingPaths = await listMissingImagePaths(files, inspection, profile);
-  const availableImages = listPrintImages(inspection, profile).filter(
-    (image) => !missingPaths.includes(image.path),
-  );
-
-  const dataUris = new Map<string, string>();
-  const failedImagePaths: string[] = [];
-
-  async function encodeImage(image: PrintImage): Promise<void> {
-    try {
-      dataUris.set(image.path, await encodePrintImage(images, files.getUri(image.path), image));
-    } catch {
-      failedImagePaths.push(image.path);
-    }
-    throwIfAborted(signal);
-    const finishedCount = dataUris.size + failedImagePaths.length;
-    onProgress((finishedCount / availableImages.length) * PROGRESS_BEFORE_PRINTING);
-  }
-
-  await pMap(availableImages, encodeImage, { concurrency: MAX_CONCURRENT_ENCODINGS });
-  return { dataUris, failedImagePaths };
-}
 
 function getParentDirectory(path: string): string {
   return path.slice(0, path.lastIndexOf('/'));
@@ -93,7 +48,11 @@ async function printReport(
   const { signal, onProgress } = options;
 
   throwIfAborted(signal);
-  const { dataUris, failedImagePaths } = await encodeImages(services, input, options);
+  const { dataUris, failedImagePaths } = await encodeReportImages(
+    services,
+    input,
+    scaleProgress(options, 0, PROGRESS_BEFORE_PRINTING),
+  );
   const { html, pageCount } = renderReport(input, dataUris);
   throwIfAborted(signal);
   onProgress(PROGRESS_BEFORE_PRINTING);
