@@ -106,7 +106,12 @@ export const paywallTour: Tour = {
     await visitScene('nothing-to-restore', await findText(page, 'No purchase to restore'));
     await pressButton(page, /^Buy for/);
     await visitScene('purchase-refused', await findText(page, 'The store declined'));
+    await setDevSettings(page, { store: 'hangs' });
+    await pressButton(page, /^Buy for/);
+    await visitScene('buying', getButton(page, /^Waiting for the store/));
+    await pressButton(page, 'Cancel');
     await setDevSettings(page, { store: 'pending' });
+    await pressButton(page, 'New inspection');
     await pressButton(page, /^Buy for/);
     await visitScene('purchase-pending', await findText(page, 'Your payment is pending'));
     await setDevSettings(page, { storePurchase: 'purchased' });

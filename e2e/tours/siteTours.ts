@@ -26,9 +26,9 @@ export const emptySiteTour: Tour = {
     await visitScene('site-empty');
     await pressButton(page, 'Capture GPS');
     await visitScene('gps-capturing', await findText(page, 'Finding your position'));
-    await pressButton(page, 'Cancel');
+    await visitScene('gps-timeout', await findText(page, 'Could not get location'));
     await setDevSettings(page, { location: 'servicesOff' });
-    await pressButton(page, 'Capture GPS');
+    await pressButton(page, 'Retry');
     await visitScene('gps-off', await findText(page, 'Location services are off'));
     await setDevSettings(page, { location: 'poorAccuracy' });
     await pressButton(page, 'Retry');
