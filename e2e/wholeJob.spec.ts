@@ -116,6 +116,17 @@ test.describe('with a new inspection', () => {
     expect(listPdfImageEncodings(path).filter((encoding) => encoding === 'jpeg')).toHaveLength(2);
   });
 
+  test('Next unanswered scrolls to the first item without a status', async ({ page }) => {
+    await getButton(page, 'Pass the rest: Records and building').click();
+    await getButton(page, 'Pass the rest: Site').click();
+    const firstTankItem = page.getByText('Access openings and risers in good condition');
+    await expect(firstTankItem).not.toBeInViewport();
+
+    await getButton(page, 'Next unanswered').click();
+
+    await expect(firstTankItem).toBeInViewport();
+  });
+
   test('a failed print succeeds on the next try', async ({ page }) => {
     await setDevSettings(page, { printer: 'fails' });
     await openTab(page, 'Report');

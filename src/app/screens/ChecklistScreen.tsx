@@ -25,20 +25,28 @@ export function ChecklistScreen() {
   const contentRef = useRef<View>(null);
   const rowViewsRef = useRef(new Map<string, View | null>());
   const shownItemIdRef = useRef<string>(undefined);
+  const pendingItemIdRef = useRef<string>(undefined);
+
+  /** Later sections mount in the background, so the row may have to be waited for. */
+  function scrollToPendingRow(): void {
+    const view = pendingItemIdRef.current && rowViewsRef.current.get(pendingItemIdRef.current);
+    if (!view || !contentRef.current) return;
+    pendingItemIdRef.current = undefined;
+    view.measureLayout(contentRef.current, (_x, y) =>
+      scrollRef.current?.scrollTo({ y: y - spacing.sm, animated: !isMotionReduced }),
+    );
+  }
 
   function registerRow(itemId: string, view: View | null): void {
     rowViewsRef.current.set(itemId, view);
+    scrollToPendingRow();
   }
 
   function showNextUnanswered(): void {
-    const item = findNextUnanswered(getInspection(), shownItemIdRef.current);
-    if (!item || !contentRef.current) return;
-    shownItemIdRef.current = item.id;
-    rowViewsRef.current
-      .get(item.id)
-      ?.measureLayout(contentRef.current, (_x, y) =>
-        scrollRef.current?.scrollTo({ y: y - spacing.sm, animated: !isMotionReduced }),
-      );
+    const itemId = findNextUnanswered(getInspection(), shownItemIdRef.current)?.id;
+    shownItemIdRef.current = itemId;
+    pendingItemIdRef.current = itemId;
+    scrollToPendingRow();
   }
 
   return (
